@@ -1,0 +1,7 @@
+import type { Environment } from '../settings';
+
+export interface AccountsAdapters {}
+
+export function createAccountsAdapters(_environment: Environment): AccountsAdapters {
+  return {};
+}

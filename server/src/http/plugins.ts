@@ -1,0 +1,30 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import underPressure from '@fastify/under-pressure';
+import { MINUTE_MS } from '@traction/core/duration';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+const DEFAULT_MAX_REQUESTS_PER_MINUTE = 600;
+const RATE_LIMIT_KEY_COUNT = 100_000;
+const MAX_EVENT_LOOP_DELAY_MS = 10_000;
+// A smaller reply fits in TCP's initial congestion window, so compressing it saves no round trip.
+const COMPRESSION_THRESHOLD_BYTES = 14_000;
+
+export async function registerPlugins(app: FastifyInstance, settings: Settings): Promise<void> {
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  await app.register(rateLimit, {
+    max: Math.ceil(DEFAULT_MAX_REQUESTS_PER_MINUTE * settings.rateLimitMultiplier),
+    timeWindow: MINUTE_MS,
+    cache: RATE_LIMIT_KEY_COUNT,
+    // Mobile networks share addresses, so a signed-in athlete is counted by account.
+    keyGenerator: request => request.viewer?.userId ?? request.ip,
+  });
+}

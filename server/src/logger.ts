@@ -1,0 +1,17 @@
+import type { FastifyRequest } from 'fastify';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Logs route patterns, not URLs, and omits database error details: both can hold positions. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  const serializers = {
+    req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
+    err: (error: NodeJS.ErrnoException) => ({
+      code: error.code,
+      message: error.message,
+      stack: error.stack,
+    }),
+  };
+  return pino({ level, serializers }, destination);
+}

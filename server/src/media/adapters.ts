@@ -1,0 +1,7 @@
+import type { Environment } from '../settings';
+
+export interface MediaAdapters {}
+
+export function createMediaAdapters(_environment: Environment): MediaAdapters {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Environment } from '../settings';
+
+export interface NotificationsAdapters {}
+
+export function createNotificationsAdapters(_environment: Environment): NotificationsAdapters {
+  return {};
+}
