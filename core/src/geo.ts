@@ -18,7 +18,8 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export function computeDistanceMeters(from: Coordinates, to: Coordinates): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const latCosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const latCosines =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const haversine = latSine ** 2 + latCosines * lonSine ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }

@@ -47,7 +47,9 @@ export function createDevClient(serverUrl: string, token?: string): DevClient {
   async function call<R extends Route>(route: R, input?: RouteInput<R>): Promise<RouteResponse<R>> {
     const { status, body } = await send(route, input);
     if (status >= 300) {
-      throw new Error(`${route.method} ${route.path} failed: status=${status} body=${JSON.stringify(body)}`);
+      throw new Error(
+        `${route.method} ${route.path} failed: status=${status} body=${JSON.stringify(body)}`,
+      );
     }
     return route.response?.parse(body) as RouteResponse<R>;
   }
@@ -55,7 +57,11 @@ export function createDevClient(serverUrl: string, token?: string): DevClient {
   async function upload(bytes: Uint8Array): Promise<string> {
     const body = new FormData();
     body.append('file', new Blob([new Uint8Array(bytes)]), 'upload');
-    const response = await fetch(`${serverUrl}/media`, { method: 'POST', headers: authorization, body });
+    const response = await fetch(`${serverUrl}/media`, {
+      method: 'POST',
+      headers: authorization,
+      body,
+    });
     const text = await response.text();
     if (!response.ok) throw new Error(`POST /media failed: status=${response.status} body=${text}`);
     return (JSON.parse(text) as { id: string }).id;
@@ -76,7 +82,9 @@ export async function signInDevAthlete(
     body: JSON.stringify({ provider: 'google', subject, name: profile.displayName }),
   });
   const credential = (await response.json()) as { idToken: string };
-  const { token } = await createDevClient(serverUrl).call(signInRoutes.google, { body: credential });
+  const { token } = await createDevClient(serverUrl).call(signInRoutes.google, {
+    body: credential,
+  });
   const client = createDevClient(serverUrl, token);
   const user = await client.call(userRoutes.updateMe, { body: { isOnboarded: true, ...profile } });
   return { ...client, id: user.id, subject, user };

@@ -16,7 +16,9 @@ export function runAsAdmin<Result>(operation: (pool: pg.Pool) => Promise<Result>
 }
 
 export async function hasDatabase(admin: pg.Pool, databaseName: string): Promise<boolean> {
-  const { rowCount } = await admin.query('select from pg_database where datname = $1', [databaseName]);
+  const { rowCount } = await admin.query('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
   return rowCount === 1;
 }
 

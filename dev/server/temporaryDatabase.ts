@@ -36,7 +36,13 @@ async function ensureTemplate(admin: Pool, initialize: Initializer): Promise<str
 export async function createTemporaryDatabase(initialize: Initializer): Promise<TemporaryDatabase> {
   const name = `traction_test_${randomBytes(6).toString('hex')}`;
   await runAsAdmin(async admin => {
-    await admin.query(`create database ${name} template ${await ensureTemplate(admin, initialize)}`);
+    await admin.query(
+      `create database ${name} template ${await ensureTemplate(admin, initialize)}`,
+    );
   });
-  return { name, url: buildDatabaseUrl(name), drop: () => runAsAdmin(admin => dropDatabase(admin, name)) };
+  return {
+    name,
+    url: buildDatabaseUrl(name),
+    drop: () => runAsAdmin(admin => dropDatabase(admin, name)),
+  };
 }

@@ -7,7 +7,12 @@ import { createNotificationsAdapters, type NotificationsAdapters } from './notif
 import type { Environment } from './settings';
 
 /** Everything through which the server reaches a system other than its database. */
-export type Adapters = AccountsAdapters & AuthAdapters & BillingAdapters & GeoAdapters & MediaAdapters & NotificationsAdapters;
+export type Adapters = AccountsAdapters &
+  AuthAdapters &
+  BillingAdapters &
+  GeoAdapters &
+  MediaAdapters &
+  NotificationsAdapters;
 
 /** Builds the production adapters. Each subject validates its own settings. */
 export function createAdapters(environment: Environment): Adapters {

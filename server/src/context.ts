@@ -28,7 +28,15 @@ export function createContext(options: ContextOptions): Context {
   const pool = createPool(settings.databaseUrl, logger, settings.databasePoolSize);
   const db = createDatabase(pool);
   const listener = createListener(settings.databaseUrl, logger);
-  return { settings, adapters, logger, pool, db, listener, callers: createCallerCache(db, listener) };
+  return {
+    settings,
+    adapters,
+    logger,
+    pool,
+    db,
+    listener,
+    callers: createCallerCache(db, listener),
+  };
 }
 
 export async function closeContext(context: Context): Promise<void> {

@@ -11,6 +11,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       code: error.code,
       message: error.message,
       stack: error.stack,
+      cause: error.cause instanceof Error ? error.cause.message : undefined,
     }),
   };
   return pino({ level, serializers }, destination);

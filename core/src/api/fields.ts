@@ -31,9 +31,19 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .superRefine((text, context) => {
       const length = countCharacters(text);
       if (length < minLength) {
-        context.addIssue({ code: 'too_small', origin: 'string', minimum: minLength, inclusive: true });
+        context.addIssue({
+          code: 'too_small',
+          origin: 'string',
+          minimum: minLength,
+          inclusive: true,
+        });
       } else if (length > maxLength) {
-        context.addIssue({ code: 'too_big', origin: 'string', maximum: maxLength, inclusive: true });
+        context.addIssue({
+          code: 'too_big',
+          origin: 'string',
+          maximum: maxLength,
+          inclusive: true,
+        });
       } else if (text.includes('\0')) {
         context.addIssue({ code: 'custom', message: 'Expected text without NUL characters' });
       }

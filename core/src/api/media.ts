@@ -50,6 +50,10 @@ export const mediaRefusals = {
     en: `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB and ${MAX_PHOTO_PIXELS / 1e6} megapixels.`,
     fr: `Une photo ne peut pas dépasser ${MAX_PHOTO_BYTES / MEGABYTE} Mo ni ${MAX_PHOTO_PIXELS / 1e6} mégapixels.`,
   }),
+  videoTooLarge: defineRefusal(413, 'video_too_large', {
+    en: `A video can be up to ${MAX_VIDEO_BYTES / MEGABYTE} MB.`,
+    fr: `Une vidéo ne peut pas dépasser ${MAX_VIDEO_BYTES / MEGABYTE} Mo.`,
+  }),
   uploadMissing: defineRefusal(409, 'upload_missing', {
     en: 'This upload has expired. Send it again.',
     fr: 'Cet envoi a expiré. Renvoie le fichier.',

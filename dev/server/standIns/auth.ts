@@ -35,8 +35,16 @@ export function signIdentityToken(provider: IdentityProvider, claims: JWTPayload
 }
 
 async function ensureModerator(context: Context, { provider, subject, name }: IdentityRequest) {
-  const { user } = await signInIdentity(context, { provider, subject, name: name ?? undefined }, 'en');
-  await context.db.updateTable('users').set({ role: 'moderator' }).where('id', '=', user.id).execute();
+  const { user } = await signInIdentity(
+    context,
+    { provider, subject, name: name ?? undefined },
+    'en',
+  );
+  await context.db
+    .updateTable('users')
+    .set({ role: 'moderator' })
+    .where('id', '=', user.id)
+    .execute();
 }
 
 export function createAuthStandIn(): StandIn<AuthAdapters> {
@@ -48,7 +56,9 @@ export function createAuthStandIn(): StandIn<AuthAdapters> {
         if (body.provider === 'google' && body.subject === MODERATOR_SUBJECT) {
           await ensureModerator(context, body);
         }
-        return { idToken: await signIdentityToken(body.provider, { sub: body.subject, name: body.name }) };
+        return {
+          idToken: await signIdentityToken(body.provider, { sub: body.subject, name: body.name }),
+        };
       });
     },
   };

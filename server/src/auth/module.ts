@@ -11,7 +11,9 @@ export const authModule: Module = {
         signInWithProvider(context, provider, body, locale),
       );
     }
-    router.add(authRoutes.createGuestToken, async () => ({ token: await issueToken(context.db, null) }));
+    router.add(authRoutes.createGuestToken, async () => ({
+      token: await issueToken(context.db, null),
+    }));
     router.add(authRoutes.revokeToken, ({ caller }) => revokeToken(context, caller));
     router.add(authRoutes.revokeAllTokens, ({ caller }) => revokeAllTokens(context, caller));
   },

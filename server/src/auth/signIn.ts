@@ -41,7 +41,10 @@ async function findOrCreateUser(
     .values({ authId, displayName, searchName, locale, termsVersion: TERMS_VERSION })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await transaction.insertInto('identities').values({ provider, subject, userId: user.id }).execute();
+  await transaction
+    .insertInto('identities')
+    .values({ provider, subject, userId: user.id })
+    .execute();
   return user.id;
 }
 
@@ -69,6 +72,9 @@ export async function signInWithProvider(
   credential: Credential,
   locale: Locale,
 ): Promise<SignInResult> {
-  const identity = await verifyIdentityToken(context.adapters.identityIssuers[provider], credential);
+  const identity = await verifyIdentityToken(
+    context.adapters.identityIssuers[provider],
+    credential,
+  );
   return signInIdentity(context, { provider, ...identity }, locale);
 }

@@ -15,7 +15,10 @@ export function hashToken(token: string): string {
 /** Creates a bearer token for `userId`, or a guest token for null. Only its hash is stored. */
 export async function issueToken(db: Database, userId: string | null): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insertInto('authTokens').values({ tokenHash: hashToken(token), userId }).execute();
+  await db
+    .insertInto('authTokens')
+    .values({ tokenHash: hashToken(token), userId })
+    .execute();
   return token;
 }
 
@@ -35,6 +38,10 @@ export const deleteExpiredGuestTokensJob = defineJob({
   cron: '10 3 * * *',
   async run({ db }) {
     const cutoff = new Date(Date.now() - GUEST_TOKEN_LIFETIME_MS).toISOString();
-    await db.deleteFrom('authTokens').where('userId', 'is', null).where('createdAt', '<', cutoff).execute();
+    await db
+      .deleteFrom('authTokens')
+      .where('userId', 'is', null)
+      .where('createdAt', '<', cutoff)
+      .execute();
   },
 });

@@ -12,9 +12,13 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 // pg takes its default role from $USER, which services and containers often leave unset.
 pg.defaults.user ??= userInfo().username;
 
-const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+);
 const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text =>
+  parseTimestamp(text).toISOString(),
+);
 typeParsers.setTypeParser(pg.types.builtins.DATE, text => text);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -29,7 +33,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
     types: typeParsers,
   });
   // Without these listeners, a dropped connection is an uncaught exception.
-  const logConnectionError = (error: Error) => logger.warn({ err: error }, 'Database connection lost');
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'Database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
   return pool;

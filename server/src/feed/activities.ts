@@ -12,8 +12,14 @@ export interface ActivityInput {
 }
 
 /** Posts a feed card, or updates the card that `kind` and `refId` already have. */
-export async function upsertActivity(transaction: Database, activity: ActivityInput): Promise<void> {
-  const content = { placeId: activity.placeId ?? null, details: JSON.stringify(activity.details ?? {}) };
+export async function upsertActivity(
+  transaction: Database,
+  activity: ActivityInput,
+): Promise<void> {
+  const content = {
+    placeId: activity.placeId ?? null,
+    details: JSON.stringify(activity.details ?? {}),
+  };
   await transaction
     .insertInto('activities')
     .values({ ...activity, ...content })
@@ -21,6 +27,14 @@ export async function upsertActivity(transaction: Database, activity: ActivityIn
     .execute();
 }
 
-export async function deleteActivity(transaction: Database, kind: ActivityKind, refId: string): Promise<void> {
-  await transaction.deleteFrom('activities').where('refId', '=', refId).where('kind', '=', kind).execute();
+export async function deleteActivity(
+  transaction: Database,
+  kind: ActivityKind,
+  refId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('activities')
+    .where('refId', '=', refId)
+    .where('kind', '=', kind)
+    .execute();
 }

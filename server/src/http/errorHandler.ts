@@ -32,7 +32,11 @@ function toRefusal(error: FastifyError): Refusal {
 }
 
 /** Answers every failure as `{code, message}`, with the message in the caller's language. */
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const { status, code, message } = toRefusal(error);
   if (status >= 500) request.log.error({ err: error, req: request }, 'Request failed');
   const issues = error.validation

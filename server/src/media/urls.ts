@@ -5,18 +5,31 @@ import type { Settings } from '../settings';
 // Expiry times are rounded to this window, so a URL stays the same long enough to be cached.
 const SIGNATURE_WINDOW_SEC = 600;
 
-function computeSignature(settings: Settings, mediaId: string, variant: MediaVariant, expires: number): string {
+function computeSignature(
+  settings: Settings,
+  mediaId: string,
+  variant: MediaVariant,
+  expires: number,
+): string {
   return createHmac('sha256', settings.signingSecret)
     .update(`media:${mediaId}/${variant}:${expires}`)
     .digest('base64url');
 }
 
-export function buildPublicMediaUrl(settings: Settings, mediaId: string, variant: MediaVariant): string {
+export function buildPublicMediaUrl(
+  settings: Settings,
+  mediaId: string,
+  variant: MediaVariant,
+): string {
   return `${settings.publicUrl}/media/${mediaId}/${variant}`;
 }
 
 /** A URL for private media, valid for 10 to 20 minutes. Give it only to those who may see it. */
-export function buildSignedMediaUrl(settings: Settings, mediaId: string, variant: MediaVariant): string {
+export function buildSignedMediaUrl(
+  settings: Settings,
+  mediaId: string,
+  variant: MediaVariant,
+): string {
   const expires = (Math.floor(Date.now() / 1000 / SIGNATURE_WINDOW_SEC) + 2) * SIGNATURE_WINDOW_SEC;
   const signature = computeSignature(settings, mediaId, variant, expires);
   return `${buildPublicMediaUrl(settings, mediaId, variant)}?expires=${expires}&signature=${signature}`;

@@ -23,6 +23,13 @@ export function assertCanDecide(moderator: Caller, submission: Submission): void
   if (!submission.isPending) throw new RefusalError(moderationRefusals.alreadyDecided);
 }
 
-export async function logDecision(transaction: Database, moderator: Caller, entry: LogEntry): Promise<void> {
-  await transaction.insertInto('moderationLog').values({ ...entry, moderatorId: moderator.userId }).execute();
+export async function logDecision(
+  transaction: Database,
+  moderator: Caller,
+  entry: LogEntry,
+): Promise<void> {
+  await transaction
+    .insertInto('moderationLog')
+    .values({ ...entry, moderatorId: moderator.userId })
+    .execute();
 }

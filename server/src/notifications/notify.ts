@@ -7,5 +7,8 @@ export async function notifyUser(
   userId: string,
   payload: NotificationPayload,
 ): Promise<void> {
-  await transaction.insertInto('notifications').values({ userId, payload: JSON.stringify(payload) }).execute();
+  await transaction
+    .insertInto('notifications')
+    .values({ userId, payload: JSON.stringify(payload) })
+    .execute();
 }

@@ -26,7 +26,8 @@ export function toAthlete(settings: Settings, row: AthleteRow): Athlete {
   return {
     id: row.athleteId,
     displayName: row.displayName,
-    avatarUrl: row.avatarMediaId && buildPublicMediaUrl(settings, row.avatarMediaId, 'thumbnail.jpg'),
+    avatarUrl:
+      row.avatarMediaId && buildPublicMediaUrl(settings, row.avatarMediaId, 'thumbnail.jpg'),
     isPro: isProActive(row.proExpiresAt),
     xpLevel: getXpLevel(row.xp),
   };

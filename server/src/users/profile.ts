@@ -41,7 +41,11 @@ async function replaceAvatar(
   if (previousMediaId) await deleteMedia(transaction, [previousMediaId]);
 }
 
-export async function updateUser(context: Context, { userId }: Caller, update: UserUpdate): Promise<User> {
+export async function updateUser(
+  context: Context,
+  { userId }: Caller,
+  update: UserUpdate,
+): Promise<User> {
   const user = await runTransaction(context.db, async transaction => {
     const current = await transaction
       .selectFrom('users')
