@@ -1,0 +1,3 @@
+export function MailPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VideoPlayer(): null {
+  return null;
+}

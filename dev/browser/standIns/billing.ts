@@ -1,0 +1,3 @@
+import { createBillingStandIn } from '../../standIns/billing';
+
+export const billing = createBillingStandIn();

@@ -1,0 +1,4 @@
+import { createPushStandIn } from '../../standIns/push';
+import { notificationPermissionControl } from '../controls';
+
+export const push = createPushStandIn('browser', notificationPermissionControl.get);

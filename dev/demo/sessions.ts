@@ -1,0 +1,3 @@
+import type { DemoWorld } from './demoWorld';
+
+export async function seedSessions(_world: DemoWorld): Promise<void> {}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { IconFrame, type IconProps } from './IconFrame';
+
+export function GymIcon(props: IconProps): ReactElement {
+  return (
+    <IconFrame {...props}>
+      <Path d="M7 6.5v11M17 6.5v11M3.5 9.5v5M20.5 9.5v5M7 12h10" />
+    </IconFrame>
+  );
+}

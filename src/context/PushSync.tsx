@@ -1,0 +1,3 @@
+export function PushSync(): null {
+  return null;
+}

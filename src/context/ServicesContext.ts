@@ -1,0 +1,4 @@
+import type { Services } from '../services';
+import { createRequiredContext } from '../utils/requiredContext';
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

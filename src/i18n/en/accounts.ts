@@ -1,0 +1,3 @@
+export const accounts = {
+  signIn: { apple: 'Continue with Apple', google: 'Continue with Google' },
+} as const;

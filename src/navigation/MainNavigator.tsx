@@ -1,0 +1,65 @@
+import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useAccount } from '../context/AccountContext';
+import { BillingSync } from '../context/BillingSync';
+import { CelebrationProvider } from '../context/CelebrationContext';
+import { PushSync } from '../context/PushSync';
+import { RealtimeSync } from '../context/RealtimeSync';
+import { fonts, type Theme } from '../theme';
+import { navigationRef, openPendingLink } from './links';
+import { MainTabs } from './MainTabs';
+import { renderStackScreens, Stack, STACK_PROPS } from './stack';
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  // Each weight is its own family. A numeric weight would make Android fall back to Roboto.
+  const font = { fontFamily: fonts.semibold, fontWeight: 'normal' } as const;
+  return {
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.action,
+      background: colors.page,
+      card: colors.page,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.notice,
+    },
+    fonts: { regular: font, medium: font, bold: font, heavy: font },
+  };
+}
+
+/** The signed-in app: the tabs, and the screens that cover them. */
+export function MainNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { userId, queryClient } = useAccount();
+  const isGuest = userId === null;
+
+  // Screens stay mounted in their stacks, so returning to one would not refetch its stale data.
+  function refetchStaleQueries(): void {
+    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={openPendingLink}
+      onStateChange={refetchStaleQueries}
+    >
+      {!isGuest && (
+        <>
+          <RealtimeSync />
+          <PushSync />
+          <BillingSync />
+        </>
+      )}
+      <CelebrationProvider>
+        <Stack.Navigator {...STACK_PROPS}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {renderStackScreens({ isGuest, isInsideTab: false })}
+        </Stack.Navigator>
+      </CelebrationProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Equipment } from '@traction/core/equipment';
+import { MapScreen } from '../../screens/map/MapScreen';
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type MapParams = {
+  Map: undefined;
+  NearbyParks: { equipment: Equipment[]; title: string };
+};
+
+export const mapScreens: ScreenRegistry<MapParams> = {
+  Map: { component: MapScreen, linkPath: 'map', allowsGuest: true },
+};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type ModerationParams = {
+  Moderation: undefined;
+};
+
+export const moderationScreens: ScreenRegistry<ModerationParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type ProParams = {
+  Paywall: undefined;
+};
+
+export const proScreens: ScreenRegistry<ProParams> = {};

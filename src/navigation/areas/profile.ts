@@ -1,0 +1,15 @@
+import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type ProfileParams = {
+  Profile: undefined;
+  Story:
+    | { kind: 'record'; recordId: string }
+    | { kind: 'session'; sessionId: string }
+    | { kind: 'profile' }
+    | { kind: 'recap'; month: string };
+};
+
+export const profileScreens: ScreenRegistry<ProfileParams> = {
+  Profile: { component: ProfileScreen, linkPath: 'profile' },
+};

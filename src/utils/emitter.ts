@@ -1,0 +1,16 @@
+export interface Emitter<Event> {
+  /** Returns the unsubscribe function. */
+  subscribe(listener: (event: Event) => void): () => void;
+  emit(event: Event): void;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: event => listeners.forEach(listener => listener(event)),
+  };
+}
