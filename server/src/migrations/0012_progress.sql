@@ -23,3 +23,11 @@ end $$;
 create trigger xp_awards_update_user_xp
   after insert or delete on xp_awards
   for each row execute function update_user_xp();
+
+create table badges (
+  id uuid primary key default gen_random_uuid(),
+  code text not null,
+  earned_by uuid not null references users on delete cascade,
+  at timestamptz(3) not null default now(),
+  unique (earned_by, code)
+);

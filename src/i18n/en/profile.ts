@@ -1,1 +1,20 @@
-export const profile = {} as const;
+export const profile = {
+  xpToNextLevel: '{{count, number}} XP to level {{level}}',
+  memberSince: 'Since {{date}}',
+  share: 'Share my profile',
+  moderation: 'Moderation',
+  waiting: '{{count, number}} waiting',
+  favorites: 'Favourite places',
+  submissions: 'My contributions',
+  badges: {
+    title: 'Badges',
+    none: 'No badges yet.',
+    earnedOn: 'Earned on {{date}}',
+    progress: 'Locked · {{progress}} of {{target}}',
+  },
+  celebration: {
+    level: 'Level up',
+    badge: 'New badge',
+    tier: 'New tier',
+  },
+} as const;

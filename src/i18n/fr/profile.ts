@@ -1,4 +1,23 @@
 import type { profile as english } from '../en/profile';
 import type { Translation } from '../translation';
 
-export const profile: Translation<typeof english> = {};
+export const profile: Translation<typeof english> = {
+  xpToNextLevel: 'Encore {{count, number}} XP pour le niveau {{level}}',
+  memberSince: 'Depuis {{date}}',
+  share: 'Partager mon profil',
+  moderation: 'Modération',
+  waiting: '{{count, number}} en attente',
+  favorites: 'Lieux favoris',
+  submissions: 'Mes contributions',
+  badges: {
+    title: 'Badges',
+    none: 'Pas encore de badge.',
+    earnedOn: 'Obtenu le {{date}}',
+    progress: 'À débloquer · {{progress}} sur {{target}}',
+  },
+  celebration: {
+    level: 'Niveau supérieur',
+    badge: 'Nouveau badge',
+    tier: 'Nouveau rang',
+  },
+};
