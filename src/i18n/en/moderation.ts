@@ -1,1 +1,3 @@
-export const moderation = {} as const;
+export const moderation = {
+  reason: { presets: 'Presets', label: 'Reason' },
+} as const;

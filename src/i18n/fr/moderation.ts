@@ -1,4 +1,6 @@
 import type { moderation as english } from '../en/moderation';
 import type { Translation } from '../translation';
 
-export const moderation: Translation<typeof english> = {};
+export const moderation: Translation<typeof english> = {
+  reason: { presets: 'Réponses types', label: 'Motif' },
+};
