@@ -1,0 +1,141 @@
+import { MAX_PAGE_SIZE } from '@traction/core/api/page';
+import {
+  MAX_SESSIONS_PER_IMPORT_BATCH,
+  sessionRefusals,
+  sessionRoutes,
+  type Session,
+} from '@traction/core/api/sessions';
+import { compareSessions } from '@traction/core/history/calendar';
+import { splitBySize } from '@traction/core/history/splitBySize';
+import { RefusalError } from '@traction/core/refusal';
+import type { ApiClient } from '../../api/client';
+import { createMutex } from '../../utils/mutex';
+import type { OfflineQueue } from '../offlineQueue';
+import type { HistoryStore } from './historyStore';
+import {
+  buildImportKey,
+  buildSessionKey,
+  isQueuedForDeletion,
+  listDeletionKeys,
+  listQueuedSessions,
+} from './queuedChanges';
+
+// About 400 KB of JSON: under the server's body limit and Android's value limit.
+const MAX_SETS_PER_IMPORT_BATCH = 3000;
+
+/**
+ * Writes reach the offline queue first and the store second, so the queue is the write-ahead log.
+ * Each resolves once both are on disk.
+ */
+export interface HistorySync {
+  saveSession(session: Session): Promise<void>;
+  deleteSession(sessionId: string): Promise<void>;
+  importSessions(
+    importId: string,
+    sessions: Session[],
+    onProgress: (importedCount: number) => void,
+  ): Promise<void>;
+  undoImport(importId: string): Promise<void>;
+  /** Applies queued writes that a kill kept from reaching the store. */
+  replayQueue(): Promise<void>;
+  /** Downloads the changes that the server has had since the last call. Needs a connection. */
+  pullChanges(): Promise<void>;
+}
+
+function splitIntoBatches(sessions: Session[]): Session[][] {
+  const sortedSessions = [...sessions].sort(compareSessions);
+  return splitBySize(sortedSessions, MAX_SETS_PER_IMPORT_BATCH, ({ sets }) => sets.length).flatMap(
+    batch => splitBySize(batch, MAX_SESSIONS_PER_IMPORT_BATCH, () => 1),
+  );
+}
+
+export function createHistorySync(
+  store: HistoryStore,
+  queue: OfflineQueue,
+  api: Pick<ApiClient, 'call'>,
+): HistorySync {
+  const runExclusivePull = createMutex();
+
+  function mergeUndeletedSessions(sessions: Session[]): Promise<void> {
+    const deletionKeys = listDeletionKeys(queue.getEntries());
+    return store.mergeSessions(
+      sessions.filter(session => !isQueuedForDeletion(session, deletionKeys)),
+    );
+  }
+
+  async function applyRemoteDeletions(deletedIds: string[]): Promise<void> {
+    if (deletedIds.length === 0) return;
+    // `replayQueue` would otherwise restore the session from a queued edit.
+    const deletedKeys = deletedIds.map(buildSessionKey);
+    for (const { key } of queue.getEntries()) {
+      if (deletedKeys.includes(key)) await queue.discard(key);
+    }
+    await store.removeSessions(({ id }) => deletedIds.includes(id));
+  }
+
+  /** Returns true when another page must follow. */
+  async function pullPage(): Promise<boolean> {
+    const cursor = store.getSyncCursor();
+    const query = { cursor: cursor ?? undefined, limit: MAX_PAGE_SIZE };
+    const page = await api.call(sessionRoutes.listChanges, { query });
+    await mergeUndeletedSessions(page.sessions);
+    await applyRemoteDeletions(page.deletedIds);
+    await store.advanceSyncCursor(cursor, page.cursor);
+    return page.hasMore || store.getSyncCursor() !== page.cursor;
+  }
+
+  return {
+    async saveSession(session) {
+      if (session.sets.length === 0) throw new RefusalError(sessionRefusals.noSets);
+      await queue.enqueue(
+        { kind: 'session', key: buildSessionKey(session.id) },
+        sessionRoutes.saveSession,
+        { params: { id: session.id }, body: session },
+      );
+      await store.saveSession(session);
+    },
+    async deleteSession(sessionId) {
+      await queue.enqueue(
+        { kind: 'session', key: buildSessionKey(sessionId) },
+        sessionRoutes.deleteSession,
+        { params: { id: sessionId } },
+      );
+      await store.removeSessions(({ id }) => id === sessionId);
+    },
+    async importSessions(importId, sessions, onProgress) {
+      let importedCount = 0;
+      for (const batch of splitIntoBatches(sessions.map(session => ({ ...session, importId })))) {
+        await queue.enqueue(
+          { kind: 'session', key: `${buildImportKey(importId)}:${importedCount}` },
+          sessionRoutes.importSessions,
+          { params: { id: importId }, body: { sessions: batch } },
+        );
+        await store.mergeSessions(batch);
+        importedCount += batch.length;
+        onProgress(importedCount);
+      }
+    },
+    async undoImport(importId) {
+      const importKey = buildImportKey(importId);
+      await queue.enqueue({ kind: 'session', key: importKey }, sessionRoutes.undoImport, {
+        params: { id: importId },
+      });
+      for (const { key } of queue.getEntries()) {
+        if (key.startsWith(`${importKey}:`)) await queue.discard(key);
+      }
+      await store.removeSessions(session => session.importId === importId);
+    },
+    async replayQueue() {
+      const deletionKeys = listDeletionKeys(queue.getEntries());
+      await mergeUndeletedSessions(listQueuedSessions(queue.getEntries()));
+      if (deletionKeys.length > 0) {
+        await store.removeSessions(session => isQueuedForDeletion(session, deletionKeys));
+      }
+    },
+    pullChanges: () =>
+      runExclusivePull(async () => {
+        let hasMore = true;
+        while (hasMore) hasMore = await pullPage();
+      }),
+  };
+}
