@@ -3,9 +3,7 @@ export const pro = {
   summary: 'Advanced filters, trends and early access',
   activeUntil: 'Active until {{date}}',
   headline: 'Get more from every session',
-  tagline: 'The map, workouts and records stay free, with no ads.',
   activeHeadline: 'You’re Pro',
-  included: 'Included with Pro',
   benefits: {
     filters: { title: 'Advanced filters', detail: 'Minimum rating, verified only, has photos' },
     trends: { title: 'Trends for every exercise', detail: 'See your reps, holds and loads climb' },

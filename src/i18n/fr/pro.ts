@@ -6,9 +6,7 @@ export const pro: Translation<typeof english> = {
   summary: 'Filtres avancés, courbes et avant-premières',
   activeUntil: 'Actif jusqu’au {{date}}',
   headline: 'Tire le max de chaque séance',
-  tagline: 'La carte, les séances et les records restent gratuits, sans pub.',
   activeHeadline: 'Tu es Pro',
-  included: 'Inclus dans Pro',
   benefits: {
     filters: { title: 'Filtres avancés', detail: 'Note minimale, spots vérifiés, avec photos' },
     trends: {
