@@ -20,6 +20,11 @@ export interface DevServer extends Server {
 /** Starts the real server on loopback, with stand-ins for every outside service. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const settings: Settings = {
+    operator: {
+      name: 'Demo Operator (made up)',
+      address: 'Made-up address',
+      email: 'contact@example.org',
+    },
     databaseUrl: options.databaseUrl,
     databasePoolSize: 10,
     host: '127.0.0.1',

@@ -3,7 +3,15 @@ import { OperatorError } from './commands/runCommand';
 
 export type Environment = Record<string, string | undefined>;
 
+/** Who runs this server, as the legal pages name them. */
+export interface Operator {
+  name: string;
+  address: string;
+  email: string;
+}
+
 export interface Settings {
+  operator: Operator;
   databaseUrl: string;
   databasePoolSize: number;
   host: string;
@@ -31,6 +39,9 @@ const settingsSchema = databaseSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   SIGNING_SECRET: z.string().min(32),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_ADDRESS: z.string(),
+  OPERATOR_EMAIL: z.email(),
   TRUSTED_PROXIES: commaListSchema.default([]),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -57,6 +68,11 @@ export function readDatabaseUrl(environment: Environment): string {
 export function readSettings(environment: Environment): Settings {
   const variables = parseEnvironment(settingsSchema, environment);
   return {
+    operator: {
+      name: variables.OPERATOR_NAME,
+      address: variables.OPERATOR_ADDRESS,
+      email: variables.OPERATOR_EMAIL,
+    },
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     host: variables.HOST,

@@ -1,19 +1,28 @@
 import { hash } from 'node:crypto';
-import { authRefusals, type Credential } from '@traction/core/api/auth';
+import type { SignInMethod } from '@traction/core/api/accounts';
+import { authRefusals, type Credential, type IdentityProvider } from '@traction/core/api/auth';
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
-import { errors, jwtVerify, type JWTPayload } from 'jose';
+import { decodeJwt, errors, jwtVerify, type JWTPayload } from 'jose';
+import type { Context } from '../context';
 import type { IdentityIssuer } from './adapters';
 
 const CLOCK_TOLERANCE_SEC = 30;
 const KEY_SET_ERROR_CODES = ['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID'];
 
 export interface VerifiedIdentity {
+  provider: SignInMethod;
   subject: string;
-  name: string | undefined;
+  name?: string;
+  /** What is needed to obtain the Apple token that account deletion revokes. */
+  appleGrant?: { clientId: string; authorizationCode: string };
 }
 
 async function verifyClaims(issuer: IdentityIssuer, idToken: string): Promise<JWTPayload> {
   try {
+    // Checked first, so that a token from another issuer never causes a key download.
+    if (!issuer.issuers.includes(decodeJwt(idToken).iss ?? '')) {
+      throw new errors.JWTInvalid('Unexpected "iss" claim');
+    }
     const { payload } = await jwtVerify(idToken, issuer.getKey, {
       algorithms: ['RS256'],
       issuer: issuer.issuers,
@@ -36,13 +45,21 @@ function isNonceValid(claim: unknown, nonce: string | undefined): boolean {
 }
 
 export async function verifyIdentityToken(
-  issuer: IdentityIssuer,
-  credential: Credential,
+  { adapters }: Context,
+  provider: IdentityProvider,
+  { idToken, nonce, name, authorizationCode }: Credential,
 ): Promise<VerifiedIdentity> {
-  const claims = await verifyClaims(issuer, credential.idToken);
-  if (!claims.sub || !isNonceValid(claims.nonce, credential.nonce)) {
+  const claims = await verifyClaims(adapters.identityIssuers[provider], idToken);
+  if (!claims.sub || !isNonceValid(claims.nonce, nonce)) {
     throw new RefusalError(authRefusals.invalidIdentityToken);
   }
-  const name = typeof claims.name === 'string' ? claims.name : credential.name;
-  return { subject: claims.sub, name };
+  return {
+    provider,
+    subject: claims.sub,
+    name: typeof claims.name === 'string' ? claims.name : name,
+    appleGrant:
+      provider === 'apple' && authorizationCode
+        ? { clientId: String(claims.aud), authorizationCode }
+        : undefined,
+  };
 }

@@ -1,19 +1,12 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { MediaVariant } from '@traction/core/api/media';
+import { computeSignature, isSignatureValid } from '../auth/signature';
 import type { Settings } from '../settings';
 
 // Expiry times are rounded to this window, so a URL stays the same long enough to be cached.
 const SIGNATURE_WINDOW_SEC = 600;
 
-function computeSignature(
-  settings: Settings,
-  mediaId: string,
-  variant: MediaVariant,
-  expires: number,
-): string {
-  return createHmac('sha256', settings.signingSecret)
-    .update(`media:${mediaId}/${variant}:${expires}`)
-    .digest('base64url');
+function buildSignedMessage(mediaId: string, variant: MediaVariant, expires: number): string {
+  return `media:${mediaId}/${variant}:${expires}`;
 }
 
 export function buildPublicMediaUrl(
@@ -31,7 +24,7 @@ export function buildSignedMediaUrl(
   variant: MediaVariant,
 ): string {
   const expires = (Math.floor(Date.now() / 1000 / SIGNATURE_WINDOW_SEC) + 2) * SIGNATURE_WINDOW_SEC;
-  const signature = computeSignature(settings, mediaId, variant, expires);
+  const signature = computeSignature(settings, buildSignedMessage(mediaId, variant, expires));
   return `${buildPublicMediaUrl(settings, mediaId, variant)}?expires=${expires}&signature=${signature}`;
 }
 
@@ -41,8 +34,8 @@ export function isMediaSignatureValid(
   variant: MediaVariant,
   { expires = 0, signature = '' }: { expires?: number; signature?: string },
 ): boolean {
-  if (expires * 1000 < Date.now()) return false;
-  const expected = Buffer.from(computeSignature(settings, mediaId, variant, expires));
-  const actual = Buffer.from(signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
+  return (
+    expires * 1000 >= Date.now() &&
+    isSignatureValid(settings, buildSignedMessage(mediaId, variant, expires), signature)
+  );
 }

@@ -37,10 +37,24 @@ create table identities (
   provider identity_provider not null,
   subject text not null,
   user_id uuid not null references users on delete cascade,
+  -- Apple only: kept so that account deletion can revoke it.
+  client_id text,
+  refresh_token text,
   created_at timestamptz(3) not null default now(),
   primary key (provider, subject),
   unique (user_id, provider)
 );
+
+-- Both hashes are HMACs under the server's secret, so a database copy reveals neither value.
+create table email_codes (
+  id integer primary key generated always as identity,
+  email_hash text not null,
+  code_hash text not null,
+  attempt_count smallint not null default 0,
+  is_used boolean not null default false,
+  created_at timestamptz(3) not null default now()
+);
+create index email_codes_email_hash on email_codes (email_hash);
 
 create table auth_tokens (
   token_hash text primary key,
