@@ -1,4 +1,91 @@
 import type { safety as english } from '../en/safety';
 import type { Translation } from '../translation';
 
-export const safety: Translation<typeof english> = {};
+export const safety: Translation<typeof english> = {
+  kinds: { athlete: 'Profil', review: 'Avis', photo: 'Photo', video: 'Vidéo', event: 'Événement' },
+  categories: {
+    harassment: 'Harcèlement ou haine',
+    inappropriate: 'Nudité ou violence',
+    spam: 'Spam',
+    fake: 'Faux ou triche',
+    privacy: 'Vie privée',
+    other: 'Autre chose',
+  },
+  report: {
+    action: 'Signaler',
+    titles: {
+      athlete: 'Signaler ce profil',
+      review: 'Signaler cet avis',
+      photo: 'Signaler cette photo',
+      video: 'Signaler cette vidéo',
+      event: 'Signaler cet événement',
+    },
+    message:
+      'Quel est le problème\u00a0? Un modérateur va vérifier. L’auteur ne saura pas que ça vient de toi.',
+    category: 'Le problème',
+    categoryRequired: 'Choisis le problème.',
+    note: 'Précisions (facultatif)',
+    send: 'Envoyer le signalement',
+    sent: 'Signalement envoyé. Merci.',
+  },
+  block: {
+    action: 'Bloquer',
+    title: 'Bloquer {{name}}\u00a0?',
+    message:
+      'Vous ne verrez plus vos profils, activités, avis et événements, et vous ne vous suivrez plus. Cette personne ne sera pas prévenue. Tu pourras la débloquer dans les réglages.',
+    done: 'Tu as bloqué {{name}}.',
+    unblock: 'Débloquer',
+    unblockName: 'Débloquer {{name}}',
+    unblocked: 'Tu as débloqué {{name}}.',
+    listTitle: 'Athlètes bloqués',
+    emptyTitle: 'Tu n’as bloqué personne',
+    emptyMessage: 'Pour bloquer quelqu’un, ouvre son profil puis le menu en haut.',
+  },
+  whereabouts: {
+    title: 'Qui voit où tu t’entraînes',
+    message: 'Ce choix couvre tes check-ins et le parc de tes séances, même passés.',
+    exceptions: 'Le parc indiqué sur un record et les événements que tu rejoins restent visibles.',
+    private: { title: 'Moi uniquement', subtitle: 'Personne d’autre ne les voit.' },
+    mutual: { title: 'Suivis mutuels', subtitle: 'Les athlètes que tu suis et qui te suivent.' },
+    followers: { title: 'Tous mes abonnés', subtitle: 'Tout athlète peut te suivre.' },
+  },
+  queue: {
+    emptyTitle: 'Aucun contenu signalé',
+    emptyMessage: 'Les profils, avis, photos, vidéos et événements signalés arrivent ici.',
+    reportCount_one: '{{count, number}} signalement',
+    reportCount_other: '{{count, number}} signalements',
+    image: 'Image signalée',
+    note: '«\u00a0{{note}}\u00a0»',
+    openVideo: 'Voir la vidéo',
+    openEvent: 'Ouvrir l’événement',
+    dismiss: 'Classer',
+    dismissed: 'Signalement classé.',
+    takeDown: 'Retirer',
+    takeDownTitle: 'Pourquoi ce retrait\u00a0?',
+    takenDown: 'Contenu retiré. L’auteur a reçu le motif.',
+    resetProfile: 'Réinitialiser le nom et la photo',
+    removeContent: 'Supprimer le contenu',
+    removeAndSuspend: 'Le supprimer et suspendre le compte',
+    reasons: {
+      harassment: 'Insultes, harcèlement ou haine',
+      inappropriate: 'Contenu sexuel ou violent',
+      spam: 'Spam ou publicité',
+      fake: 'Usurpation ou contenu truqué',
+      privacy: 'Expose quelqu’un sans son accord',
+    },
+  },
+  suspension: {
+    action: 'Suspendre le compte',
+    title: 'Pourquoi cette suspension\u00a0?',
+    confirm: 'Suspendre',
+    done: 'Compte suspendu.',
+    listTitle: 'Comptes suspendus',
+    emptyTitle: 'Aucun compte suspendu',
+    emptyMessage: 'Suspends un compte depuis un signalement ou depuis le menu de son profil.',
+    lift: 'Lever la suspension',
+    liftTitle: 'Réintégrer {{name}}\u00a0?',
+    liftMessage:
+      'Son profil et son activité réapparaissent. Les contenus retirés ne reviennent pas.',
+    lifted: 'Suspension levée.',
+  },
+};
