@@ -1,0 +1,103 @@
+import { FILMING_TIPS } from './filmingTips';
+import type { Skill } from './skill';
+
+export const ENDURANCE_SKILLS: Skill[] = [
+  {
+    id: 'pull-up',
+    name: { en: 'Pull-ups', fr: 'Tractions' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [5, 12, 20, 32],
+    exerciseId: 'pull-up',
+    equipment: ['bars'],
+    standard: {
+      en: 'One set, palms facing away. From straight arms to the chin over the bar, with no kipping.',
+      fr: 'Une seule série, en pronation. Des bras tendus au menton au-dessus de la barre, sans élan.',
+    },
+    filmingTip: FILMING_TIPS.barDiagonal,
+  },
+  {
+    id: 'chin-up',
+    name: { en: 'Chin-ups', fr: 'Tractions supination' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [6, 14, 22, 34],
+    exerciseId: 'chin-up',
+    equipment: ['bars'],
+    standard: {
+      en: 'One set, palms facing you. From straight arms to the chin over the bar, with no kipping.',
+      fr: 'Une seule série, paumes vers toi. Des bras tendus au menton au-dessus de la barre, sans élan.',
+    },
+    filmingTip: FILMING_TIPS.barDiagonal,
+  },
+  {
+    id: 'push-up',
+    name: { en: 'Push-ups', fr: 'Pompes' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [15, 30, 45, 65],
+    exerciseId: 'push-up',
+    equipment: [],
+    standard: {
+      en: 'One set with a straight body. The chest comes within a fist of the ground and the elbows lock at the top.',
+      fr: 'Une seule série, corps gainé. La poitrine descend à un poing du sol et les coudes se verrouillent en haut.',
+    },
+    filmingTip: FILMING_TIPS.floorSide,
+  },
+  {
+    id: 'dip',
+    name: { en: 'Dips', fr: 'Dips' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [8, 20, 32, 50],
+    exerciseId: 'dip',
+    equipment: ['dips'],
+    standard: {
+      en: 'One set on parallel bars. Shoulders go below the elbows, then the arms lock out, with no kick.',
+      fr: 'Une seule série aux barres parallèles. Les épaules descendent sous les coudes, puis les bras se verrouillent, sans coup de jambes.',
+    },
+    filmingTip: FILMING_TIPS.lockout,
+  },
+  {
+    id: 'toes-to-bar',
+    name: { en: 'Toes to bar', fr: 'Pieds à la barre' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [3, 10, 16, 26],
+    exerciseId: 'toes-to-bar',
+    equipment: ['bars'],
+    standard: {
+      en: 'From a still hang, both feet touch the bar together, legs straight and with no swing.',
+      fr: 'Depuis une suspension immobile, les deux pieds touchent la barre ensemble, jambes tendues et sans balancer.',
+    },
+    filmingTip: FILMING_TIPS.barDiagonal,
+  },
+  {
+    id: 'squat',
+    name: { en: 'Squats', fr: 'Squats' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [25, 38, 48, 60],
+    exerciseId: 'squat',
+    equipment: [],
+    standard: {
+      en: 'As many as fit in the video. Hips go below the knees, then you stand up fully, heels on the ground.',
+      fr: 'Le maximum sur la durée de la vidéo. Les hanches passent sous les genoux, puis tu te redresses complètement, talons au sol.',
+    },
+    filmingTip: FILMING_TIPS.uprightSide,
+  },
+  {
+    id: 'burpee',
+    name: { en: 'Burpees', fr: 'Burpees' },
+    category: 'Endurance',
+    unit: 'reps',
+    tierThresholds: [12, 18, 24, 32],
+    exerciseId: 'burpee',
+    equipment: [],
+    standard: {
+      en: 'As many as fit in the video. The chest touches the ground, then you jump with your hands overhead.',
+      fr: 'Le maximum sur la durée de la vidéo. La poitrine touche le sol, puis tu sautes, mains au-dessus de la tête.',
+    },
+    filmingTip: FILMING_TIPS.uprightSide,
+  },
+];

@@ -1,0 +1,103 @@
+import { FILMING_TIPS } from './filmingTips';
+import type { Skill } from './skill';
+
+export const STRENGTH_SKILLS: Skill[] = [
+  {
+    id: 'muscle-up',
+    name: { en: 'Muscle-up', fr: 'Muscle-up' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 5, 10, 20],
+    exerciseId: 'muscle-up',
+    equipment: ['bars'],
+    standard: {
+      en: 'From a straight-arm hang to locked elbows above the bar. Both arms turn over together, with no kick of the legs.',
+      fr: 'De la suspension bras tendus aux coudes verrouillés au-dessus de la barre. Les deux bras passent ensemble, sans coup de jambes.',
+    },
+    filmingTip: FILMING_TIPS.aboveBar,
+  },
+  {
+    id: 'ring-muscle-up',
+    name: { en: 'Ring muscle-up', fr: 'Muscle-up aux anneaux' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 3, 6, 12],
+    exerciseId: 'ring-muscle-up',
+    equipment: ['rings'],
+    standard: {
+      en: 'From a straight-arm hang to a still support with locked elbows, without swinging. A false grip is allowed.',
+      fr: 'De la suspension bras tendus à un appui stable, coudes verrouillés, sans élan. Le false grip est autorisé.',
+    },
+    filmingTip: FILMING_TIPS.lockout,
+  },
+  {
+    id: 'ring-dip',
+    name: { en: 'Ring dips', fr: 'Dips aux anneaux' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [3, 10, 18, 30],
+    exerciseId: 'ring-dip',
+    equipment: ['rings'],
+    standard: {
+      en: 'Shoulders go below the elbows, then the arms lock out without leaning on the straps.',
+      fr: 'Les épaules descendent sous les coudes, puis les bras se verrouillent sans s’appuyer sur les sangles.',
+    },
+    filmingTip: FILMING_TIPS.lockout,
+  },
+  {
+    id: 'handstand-push-up',
+    name: { en: 'Handstand push-up', fr: 'Pompes en équilibre' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 4, 8, 16],
+    exerciseId: 'handstand-push-up',
+    equipment: [],
+    standard: {
+      en: 'Without a wall. The head comes down to hand level, then the arms lock out. The feet stay above the hips.',
+      fr: 'Sans mur. La tête descend au niveau des mains, puis les bras se verrouillent. Les pieds restent au-dessus des hanches.',
+    },
+    filmingTip: FILMING_TIPS.uprightSide,
+  },
+  {
+    id: 'one-arm-push-up',
+    name: { en: 'One-arm push-up', fr: 'Pompes à un bras' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 5, 10, 20],
+    exerciseId: 'one-arm-push-up',
+    equipment: [],
+    standard: {
+      en: 'One arm for the whole set, the other behind the back. The shoulder goes below the elbow and the hips stay off the ground.',
+      fr: 'Le même bras sur toute la série, l’autre dans le dos. L’épaule descend sous le coude et le bassin ne touche pas le sol.',
+    },
+    filmingTip: FILMING_TIPS.floorSide,
+  },
+  {
+    id: 'one-arm-pull-up',
+    name: { en: 'One-arm pull-up', fr: 'Traction à un bras' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 2, 3, 7],
+    exerciseId: 'one-arm-pull-up',
+    equipment: ['bars'],
+    standard: {
+      en: 'From a straight arm to the chin over the bar. The free hand touches neither the bar nor the working arm.',
+      fr: 'Du bras tendu au menton au-dessus de la barre. La main libre ne touche ni la barre ni le bras qui tire.',
+    },
+    filmingTip: FILMING_TIPS.barDiagonal,
+  },
+  {
+    id: 'dragon-flag',
+    name: { en: 'Dragon flag', fr: 'Dragon flag' },
+    category: 'Strength',
+    unit: 'reps',
+    tierThresholds: [1, 5, 10, 16],
+    exerciseId: 'dragon-flag',
+    equipment: [],
+    standard: {
+      en: 'Resting on the shoulders, lower a straight body to just above level and raise it again without bending at the hips.',
+      fr: 'En appui sur les épaules, descends le corps gainé presque à l’horizontale et remonte sans casser aux hanches.',
+    },
+    filmingTip: FILMING_TIPS.leverSide,
+  },
+];
