@@ -3,7 +3,7 @@ import { defineJob } from '../jobs/job';
 
 /** Play refunds a purchase that is not acknowledged within three days. */
 export const acknowledgePurchaseJob = defineJob({
-  name: 'acknowledge_purchase',
+  name: 'acknowledgePurchase',
   payloadSchema: z.object({ purchaseToken: z.string() }),
   async run({ adapters }, { purchaseToken }) {
     const { google } = adapters.storeVerifiers;
