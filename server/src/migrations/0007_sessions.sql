@@ -51,3 +51,96 @@ begin
   returning revision into next_revision;
   return next_revision;
 end $$;
+
+create function owns_exercises(caller_id uuid, exercise_ids uuid[]) returns boolean
+language plpgsql stable as $$
+begin
+  return cardinality(exercise_ids) = (
+    select count(*) from custom_exercises where owner_id = caller_id and id = any (exercise_ids)
+  );
+end $$;
+
+-- Saves a workout with its XP and activity in one round trip. `session_json` has the columns of
+-- `sessions`. `outcome` is 'saved', 'unknown_exercise', or 'ignored' when the id is deleted, is
+-- another athlete's, or already has this version or a newer one.
+create function save_session(
+  session_json jsonb,
+  custom_exercise_ids uuid[],
+  activity_details jsonb,
+  xp_amount integer,
+  out outcome text,
+  out saved_place_id uuid,
+  out saved_import_id uuid,
+  -- The athlete's number of XP-earning workouts, when this call added one.
+  out award_count integer
+) language plpgsql as $$
+declare
+  session sessions := jsonb_populate_record(null::sessions, session_json);
+begin
+  session.revision := acquire_session_revision(session.user_id);
+  outcome := 'ignored';
+  if exists (select from deleted_sessions where user_id = session.user_id and id = session.id) then
+    return;
+  end if;
+  if session.import_id is not null and exists (
+    select from deleted_session_imports where user_id = session.user_id and id = session.import_id
+  ) then
+    return;
+  end if;
+  if custom_exercise_ids <> '{}' and not owns_exercises(session.user_id, custom_exercise_ids) then
+    outcome := 'unknown_exercise';
+    return;
+  end if;
+
+  -- A park that was merged or removed while the phone was offline never costs the workout.
+  if session.place_id is not null then
+    session.place_id := (
+      select target.id
+      from places
+      join places as target on target.id = coalesce(places.merged_into_id, places.id)
+      where places.id = session.place_id and target.status = 'approved'
+    );
+  end if;
+
+  insert into sessions select (session).*
+  on conflict (id) do update set
+    plan_id = excluded.plan_id,
+    plan_day_index = excluded.plan_day_index,
+    place_id = excluded.place_id,
+    title = excluded.title,
+    started_at = excluded.started_at,
+    ended_at = excluded.ended_at,
+    utc_offset_min = excluded.utc_offset_min,
+    updated_at = excluded.updated_at,
+    sets = excluded.sets,
+    revision = excluded.revision
+  where sessions.user_id = excluded.user_id
+    -- An equal updated_at also passes: a client that omits it edits with the same default.
+    and sessions.updated_at <= excluded.updated_at
+    and to_jsonb(sessions) - 'revision' <> to_jsonb(excluded) - 'revision'
+  returning place_id, import_id into saved_place_id, saved_import_id;
+  if not found then
+    return;
+  end if;
+
+  outcome := 'saved';
+  if saved_import_id is not null then
+    return;
+  end if;
+
+  insert into activities (user_id, kind, ref_id, place_id, details, created_at)
+  values (
+    session.user_id, 'session', session.id, session.place_id, activity_details,
+    least(session.ended_at, now())
+  )
+  on conflict (ref_id, kind) do update set place_id = excluded.place_id, details = excluded.details;
+
+  insert into xp_awards (user_id, cause, ref_id, amount)
+  values (session.user_id, 'session', session.id, xp_amount)
+  on conflict do nothing;
+  if found then
+    award_count := (
+      select count(*) from xp_awards where user_id = session.user_id and cause = 'session'
+    );
+  end if;
+end $$;
