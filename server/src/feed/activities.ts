@@ -1,4 +1,5 @@
 import type { ActivityDetails, ActivityKind } from '@traction/core/api/activityDetails';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 export interface ActivityInput {
@@ -7,11 +8,14 @@ export interface ActivityInput {
   refId: string;
   placeId?: string | null;
   details?: ActivityDetails;
-  /** When it happened. Defaults to now. */
+  /** When it happened. Defaults to now, which is also its maximum. */
   createdAt?: string;
 }
 
-/** Posts a feed card, or updates the card that `kind` and `refId` already have. */
+/**
+ * Posts a feed card, or updates the card that `kind` and `refId` already have.
+ * A trigger on `activities` publishes the change to the realtime channel.
+ */
 export async function upsertActivity(
   transaction: Database,
   activity: ActivityInput,
@@ -22,7 +26,11 @@ export async function upsertActivity(
   };
   await transaction
     .insertInto('activities')
-    .values({ ...activity, ...content })
+    .values({
+      ...activity,
+      ...content,
+      createdAt: sql`least(${activity.createdAt ?? null}, now())`,
+    })
     .onConflict(conflict => conflict.columns(['refId', 'kind']).doUpdateSet(content))
     .execute();
 }

@@ -1,0 +1,119 @@
+import type { ReactionType } from '@traction/core/api/feed';
+import { MAX_PAGE_SIZE } from '@traction/core/api/page';
+import { defineStatement, type Statement } from '../database/statement';
+import { buildActivityColumns, type ActivityRow } from './activityRow';
+import { buildPlaceCondition, buildVisibilityCondition } from './visibility';
+
+export type PageValues = [viewerId: string, cursorTime: string, cursorId: string, rowLimit: number];
+
+export interface PageRow extends ActivityRow {
+  myReactions: ReactionType[] | null;
+}
+
+const MIN_FOLLOWEES_FOR_TIMELINE_SCAN = 300;
+const MAX_TIMELINE_SCAN_ROWS = 12_000;
+
+// Subqueries hide the values from the planner. It then keeps one generic plan instead of planning
+// each request, which takes longer than running it.
+const VIEWER_ID = '(select $1::uuid)';
+const ROW_LIMIT = '(select $4::integer)';
+const IS_AFTER_CURSOR =
+  '(activities.created_at, activities.id) < ((select $2::timestamptz), (select $3::uuid))';
+const NEWEST_FIRST = 'order by activities.created_at desc, activities.id desc';
+
+const IS_VISIBLE = buildVisibilityCondition(VIEWER_ID);
+const HAS_VISIBLE_AUTHOR = `(select ${IS_VISIBLE} from users where users.id = activities.user_id)`;
+
+/** The newest rows of `source` after the cursor. The constant limit selects an index scan. */
+function buildNewestQuery(source: string, condition: string): string {
+  return `
+    select * from (
+      select activities.id, activities.created_at from ${source} as activities
+      where ${IS_AFTER_CURSOR} and ${condition}
+      ${NEWEST_FIRST} limit ${MAX_PAGE_SIZE + 1}
+    ) as activities
+    ${NEWEST_FIRST} limit ${ROW_LIMIT}`;
+}
+
+/** Loads the cards of the activities whose ids `idQuery` selects. */
+function definePageStatement<Values extends unknown[] = PageValues>(
+  name: string,
+  idQuery: string,
+): Statement<Values, PageRow> {
+  return defineStatement(
+    name,
+    `select ${buildActivityColumns(buildPlaceCondition(VIEWER_ID))},
+      case when activities.fire_count + activities.clap_count + activities.strong_count > 0 then (
+        select json_agg(type) from reactions
+        where reactions.activity_id = activities.id and reactions.user_id = ${VIEWER_ID}
+      ) end as "myReactions"
+    from activities join users on users.id = activities.user_id
+    where activities.id = any(array(select id from (${idQuery}) as page))
+    ${NEWEST_FIRST}`,
+  );
+}
+
+export const selectCommunityPage = definePageStatement(
+  'selectCommunityPage',
+  buildNewestQuery('activities', `activities.kind <> 'checkin' and ${HAS_VISIBLE_AUTHOR}`),
+);
+
+export const selectAthletePage = definePageStatement<[...PageValues, authorId: string]>(
+  'selectAthletePage',
+  buildNewestQuery(
+    'activities',
+    `activities.user_id = (select $5::uuid) and ${HAS_VISIBLE_AUTHOR}`,
+  ),
+);
+
+const RECENT_ACTIVITIES = `(
+  select id, user_id, kind, created_at from activities
+  where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
+)`;
+
+// `is true` turns the join into a hashed filter, which keeps the scan in index order.
+const TIMELINE_PAGE = buildNewestQuery(
+  RECENT_ACTIVITIES,
+  `(select following_count from users where id = ${VIEWER_ID}) >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}
+  and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
+  and ${HAS_VISIBLE_AUTHOR}`,
+);
+
+/**
+ * Two strategies, neither of which depends on the depth of the page or the size of the table.
+ * With many followees, a bounded scan of everyone's timeline usually fills the page. Otherwise
+ * each followee's newest activity after the cursor is looked up, and only the followees with the
+ * newest of those can contribute to the page.
+ */
+export const selectFriendsPage = definePageStatement(
+  'selectFriendsPage',
+  `with timeline_page as (${TIMELINE_PAGE}),
+  top_followees as (
+    select users.id, users.whereabouts, users.suspension_reason, newest.created_at as newest_at
+    from follows
+    join users on users.id = follows.followee_id
+    cross join lateral (
+      select activities.id, activities.created_at from activities
+      where activities.user_id = users.id and ${IS_AFTER_CURSOR} and ${IS_VISIBLE}
+      ${NEWEST_FIRST} limit 1
+    ) as newest
+    where follows.follower_id = ${VIEWER_ID}
+    order by newest.created_at desc, newest.id desc limit ${ROW_LIMIT}
+  ),
+  page_bound as (
+    select case when count(*) = ${ROW_LIMIT} then min(newest_at) else '-infinity' end as oldest_at
+    from top_followees
+  ),
+  followee_page as (
+    select activities.id from top_followees as users
+    cross join lateral (${buildNewestQuery(
+      'activities',
+      `activities.user_id = users.id
+      and activities.created_at >= (select oldest_at from page_bound) and ${IS_VISIBLE}`,
+    )}) as activities
+    ${NEWEST_FIRST} limit ${ROW_LIMIT}
+  )
+  select id from timeline_page where (select count(*) from timeline_page) = ${ROW_LIMIT}
+  union all
+  select id from followee_page where (select count(*) from timeline_page) < ${ROW_LIMIT}`,
+);

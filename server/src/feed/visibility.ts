@@ -1,0 +1,40 @@
+// The visibility rules of activities, shared by HTTP and realtime. Each function takes the SQL
+// expression of the viewer's id, and expects the author's row as `users`.
+
+/** SQL condition: the viewer may see the author's check-ins and the place of their workouts. */
+export function buildWhereaboutsCondition(viewerId: string): string {
+  return `(
+    users.id = ${viewerId}
+    or (
+      users.whereabouts <> 'private'
+      and ${buildFollowCondition(viewerId, 'users.id')}
+      and (users.whereabouts = 'followers' or ${buildFollowCondition('users.id', viewerId)})
+    )
+  )`;
+}
+
+/** SQL condition: the viewer may see the row `activities`. */
+export function buildVisibilityCondition(viewerId: string): string {
+  return `(
+    users.suspension_reason is null
+    and users.id not in (select user_id from hidden_users where viewer_id = ${viewerId})
+    and (activities.kind <> 'checkin' or ${buildWhereaboutsCondition(viewerId)})
+  )`;
+}
+
+/** SQL condition: the viewer may see the place of `activities`. A record's place is public. */
+export function buildPlaceCondition(viewerId: string): string {
+  return `(
+    activities.place_id is not null
+    and (activities.kind = 'record' or ${buildWhereaboutsCondition(viewerId)})
+  )`;
+}
+
+// A scalar subquery is always one index lookup. With EXISTS, the planner may hash all of a
+// popular athlete's followers instead.
+function buildFollowCondition(followerId: string, followeeId: string): string {
+  return `(
+    select true from follows as link
+    where link.follower_id = ${followerId} and link.followee_id = ${followeeId}
+  ) is true`;
+}
