@@ -35,3 +35,8 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type NotificationPayload = z.output<typeof notificationPayloadSchema>;
+
+export const NOTIFICATION_KINDS = notificationPayloadSchema.options.map(
+  option => option.shape.kind.value,
+);
+export type NotificationKind = NotificationPayload['kind'];
