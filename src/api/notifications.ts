@@ -8,7 +8,7 @@ import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import type { PermissionStatus } from '../services/permission';
-import { buildQueryKey, useApiQuery } from './hooks';
+import { buildQueryKey, invalidateRoutes, useApiQuery } from './hooks';
 
 /** The routes whose responses a new notice makes stale. */
 export const INBOX_ROUTES = [
@@ -21,6 +21,17 @@ const SETTINGS_QUERY_KEY = buildQueryKey(notificationRoutes.getPushSettings, {})
 
 export function useUnreadCount(): number {
   return useApiQuery(notificationRoutes.getUnreadCount, {}).data?.count ?? 0;
+}
+
+/** A failure shows no error: the notices stay unread until the next visit. */
+export function useMarkInboxRead(): (until: string) => void {
+  const { api } = useAuth();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: (until: string) => api.call(notificationRoutes.markRead, { body: { until } }),
+    onSuccess: () => invalidateRoutes(queryClient, INBOX_ROUTES),
+  });
+  return mutate;
 }
 
 /** Reads the permission again on each return to the app, since system settings can change it. */

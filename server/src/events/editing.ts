@@ -10,7 +10,7 @@ import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
-import { getApprovedPlace } from '../places/visibility';
+import { lockApprovedPlace } from '../places/visibility';
 import { assertOrganizer, assertUpcoming, lockEvent } from './access';
 import { getEvent } from './detail';
 import { notifyAttendees } from './notifyAttendees';
@@ -27,7 +27,7 @@ export async function createEvent(
   const { id = randomUUID(), title, description, capacity } = input;
   const { userId } = caller;
   await runTransaction(context.db, async transaction => {
-    const place = await getApprovedPlace(transaction, input.placeId);
+    const place = await lockApprovedPlace(transaction, input.placeId);
     const schedule = await resolveSchedule(transaction, place, input);
     const insertedRow = await transaction
       .insertInto('events')
@@ -68,7 +68,7 @@ export async function updateEvent(
       throw new RefusalError(eventRefusals.capacityBelowAttendance);
     }
 
-    const place = await getApprovedPlace(transaction, requested.placeId);
+    const place = await lockApprovedPlace(transaction, requested.placeId);
     const schedule = await resolveSchedule(transaction, place, requested);
     const isRescheduled = schedule.startsAt !== event.startsAt;
     const reminderDueAt = isRescheduled ? schedule.reminderDueAt : event.reminderDueAt;

@@ -51,11 +51,11 @@ export function listNearbyEvents(
   caller: Caller,
   { lat, lon, ...page }: PageQuery & Coordinates,
 ): Promise<Page<EventSummary>> {
-  const isNearby = sql<boolean>`st_dwithin(
-    st_point(places.lon, places.lat, 4326)::geography,
-    st_point(${lon}, ${lat}, 4326)::geography,
+  const isNearby = sql<boolean>`places.status = 'approved' and st_dwithin(
+    to_geography(places.lat, places.lon),
+    to_geography(${lat}, ${lon}),
     ${NEARBY_EVENT_RADIUS_METERS},
-    false
+    use_spheroid => false
   )`;
   return listEvents(context, caller, page, query => filterUpcoming(query).where(isNearby));
 }

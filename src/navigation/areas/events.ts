@@ -1,3 +1,6 @@
+import { EventFormScreen } from '../../screens/events/EventFormScreen';
+import { EventScreen } from '../../screens/events/EventScreen';
+import { InboxScreen } from '../../screens/events/InboxScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type EventsParams = {
@@ -6,4 +9,8 @@ export type EventsParams = {
   Inbox: undefined;
 };
 
-export const eventsScreens: ScreenRegistry<EventsParams> = {};
+export const eventsScreens: ScreenRegistry<EventsParams> = {
+  Event: { component: EventScreen, linkPath: 'events/:eventId' },
+  EventForm: { component: EventFormScreen, hidesTabBar: true },
+  Inbox: { component: InboxScreen, linkPath: 'inbox' },
+};
