@@ -14,6 +14,7 @@ import {
 } from './fields';
 import { createPageSchema } from './page';
 import { defineRoute } from './route';
+import { MAX_HOLD_SEC, MAX_LOAD_KG, MAX_REPS, MAX_REST_SEC, MIN_LOAD_KG } from './sessions';
 
 export const MAX_CUSTOM_EXERCISE_COUNT = 1000;
 export const MAX_CUSTOM_PLAN_COUNT = 50;
@@ -25,7 +26,7 @@ export const PLAN_NAME_MAX_LENGTH = 60;
 
 /** A catalog slug, or the UUID of an athlete's own exercise or plan. */
 const trainingIdSchema = z.string().regex(/^[a-z0-9-]{1,60}$/);
-const loadKgSchema = z.number().min(-200).max(500);
+const loadKgSchema = z.number().min(MIN_LOAD_KG).max(MAX_LOAD_KG);
 
 export const exerciseSchema = z.object({
   id: z.string(),
@@ -64,9 +65,9 @@ export const planItemSchema = z
   .object({
     exerciseId: trainingIdSchema,
     sets: z.int().min(1).max(MAX_PLAN_SET_COUNT),
-    reps: z.int().min(1).max(1000).optional(),
-    holdSec: z.int().min(1).max(3600).optional(),
-    restSec: z.int().min(0).max(3600),
+    reps: z.int().min(1).max(MAX_REPS).optional(),
+    holdSec: z.int().min(1).max(MAX_HOLD_SEC).optional(),
+    restSec: z.int().min(0).max(MAX_REST_SEC),
     /** Forms a superset with the next item. */
     isLinkedToNext: z.boolean().optional(),
   })
