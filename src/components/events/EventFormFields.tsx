@@ -1,6 +1,6 @@
 import type { PlaceReference } from '@traction/core/api/map';
 import { MAX_EVENT_CAPACITY } from '@traction/core/events';
-import { format, parseISO, startOfToday } from 'date-fns';
+import { format, min, parseISO, startOfToday } from 'date-fns';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
@@ -98,7 +98,8 @@ export function StartField({ value, error, onChange }: FieldProps<string>): Reac
           mode="date"
           label={t('events.form.date')}
           value={pickerValue}
-          minimumDate={startOfToday()}
+          // The place's current date can be earlier than the phone's.
+          minimumDate={min([startOfToday(), pickerValue])}
           onChange={date => onChange(`${format(date, 'yyyy-MM-dd')}T${timePart}`)}
         />
         <DateTimePicker
