@@ -1,5 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 
+/** How often a playing video calls `onProgress`, and so the precision of a hold mark. */
+export const VIDEO_PROGRESS_INTERVAL_MS = 100;
+
 export interface VideoPlayerHandle {
   seek(positionSec: number): void;
 }

@@ -14,7 +14,7 @@ import { defineRoute } from './route';
 import { skillIdSchema } from './skills';
 import { athleteSchema } from './users';
 
-const recordValueSchema = z.int().min(1).max(MAX_RECORD_REPS);
+export const recordValueSchema = z.int().min(1).max(MAX_RECORD_REPS);
 
 export const recordSchema = z.object({
   id: idSchema,

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { space } from '../../theme';
+import { IconButton } from '../IconButton';
+import { CloseIcon } from '../icons/CloseIcon';
+import { PinIcon } from '../icons/PinIcon';
+import { Column, Row } from '../Layout';
+import { ListGroup, ListRow } from '../ListRow';
+import { PlacePickerSheet } from '../map/PlacePickerSheet';
+import { Text } from '../Text';
+
+interface Props {
+  placeId: string | undefined;
+  onChange(placeId: string | undefined): void;
+}
+
+function SelectedParkRow({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={PinIcon}
+      title={t('arena.board.scopes.park')}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The optional park of a new record. */
+export function ParkField({ placeId, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const openPicker = () => setIsPicking(true);
+  return (
+    <Column $gap={space.x2}>
+      <Text variant="captionStrong" color="quiet">
+        {t('arena.form.park')}
+      </Text>
+      <ListGroup>
+        {placeId ? (
+          <Row>
+            <Column $fill>
+              <SelectedParkRow onPress={openPicker} />
+            </Column>
+            <IconButton
+              icon={CloseIcon}
+              label={t('arena.form.removePark')}
+              variant="plain"
+              color="quiet"
+              onPress={() => onChange(undefined)}
+            />
+          </Row>
+        ) : (
+          <ListRow icon={PinIcon} title={t('arena.form.choosePark')} onPress={openPicker} />
+        )}
+      </ListGroup>
+      <Text variant="caption" color="quiet">
+        {t('arena.form.parkHint')}
+      </Text>
+      {isPicking && (
+        <PlacePickerSheet
+          onSelect={place => {
+            setIsPicking(false);
+            onChange(place.id);
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Column>
+  );
+}
