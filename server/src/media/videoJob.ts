@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { RefusalError } from '@traction/core/refusal';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { z } from 'zod';
@@ -83,6 +84,13 @@ async function markReady(
   else await mediaStore.deleteFile(mediaId, ORIGINAL_FILE_NAME);
 }
 
+/** False for an unavailable store or a missing ffmpeg, which are retried without limit. */
+function isCausedByFile(error: unknown): boolean {
+  return (
+    error instanceof VideoToolError || (error instanceof RefusalError && error.refusal.status < 500)
+  );
+}
+
 async function incrementFailureCount(db: Database, mediaId: string): Promise<void> {
   await db
     .updateTable('videos')
@@ -102,8 +110,7 @@ async function transcodeNextVideo(context: Context): Promise<void> {
     await markReady(context, video.mediaId);
   } catch (error) {
     context.logger.error({ err: error, mediaId: video.mediaId }, 'Video transcode failed');
-    // Other errors, such as an unavailable store, do not depend on the file and retry without limit.
-    if (error instanceof VideoToolError) await incrementFailureCount(context.db, video.mediaId);
+    if (isCausedByFile(error)) await incrementFailureCount(context.db, video.mediaId);
   }
 }
 

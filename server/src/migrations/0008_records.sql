@@ -47,13 +47,13 @@ create table board_entries (
   board text collate "C" not null,
   score integer not null,
   achieved_at timestamptz(3) not null,
-  -- Null on a category board.
-  record_id uuid,
+  -- The record that reached the score. It breaks exact ties, so a cursor needs no user id.
+  record_id uuid not null,
   primary key (user_id, board)
 );
 -- The negated score gives every column one direction, which a keyset row comparison needs.
-create index board_entries_ranking on board_entries (board, (-score), achieved_at, user_id)
-  include (score, record_id);
+create index board_entries_ranking on board_entries (board, (-score), achieved_at, record_id)
+  include (score, user_id);
 
 -- A rank is the entries with a higher score, plus the ties from earlier weeks, plus the ties
 -- from earlier in the same week. Only that last term reads board_entries.
@@ -112,14 +112,17 @@ begin
   with skill_bests as (
     select distinct on (user_id, skill_id)
       user_id, skill_id, category, value, tier_points, created_at, id,
-      min(created_at) over (partition by user_id, skill_id, tier_points) as tier_reached_at
+      first_value(created_at) over same_tier as tier_reached_at,
+      first_value(id) over same_tier as tier_record_id
     from records
     where user_id in (select unnest(user_ids)) and status = 'validated'
+    window same_tier as (partition by user_id, skill_id, tier_points order by created_at, id)
     order by user_id, skill_id, value desc, created_at, id
   ), expected (user_id, board, score, achieved_at, record_id) as (
     select user_id, skill_id, value, created_at, id from skill_bests
     union all
-    select user_id, category, sum(tier_points)::integer, max(tier_reached_at), null
+    select user_id, category, sum(tier_points)::integer, max(tier_reached_at),
+      (array_agg(tier_record_id order by tier_reached_at desc, tier_record_id))[1]
     from skill_bests where tier_points > 0 group by user_id, category
   ), deleted as (
     delete from board_entries where (user_id, board) in (

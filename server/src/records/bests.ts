@@ -23,6 +23,7 @@ export async function listBests(
     .innerJoin('records', 'records.id', 'boardEntries.recordId')
     .select(['records.id as recordId', 'records.skillId', 'records.value', 'records.createdAt'])
     .where('boardEntries.userId', '=', userId)
+    .whereRef('boardEntries.board', '=', 'records.skillId')
     .orderBy('records.tierPoints', 'desc')
     .orderBy('records.createdAt', 'desc')
     .execute();

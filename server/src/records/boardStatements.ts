@@ -3,7 +3,7 @@ import { defineStatement } from '../database/statement';
 import type { AthleteRow } from '../users/athlete';
 
 /** The sort key of a board entry. */
-export type BoardKey = [score: number, achievedAt: string, userId: string];
+export type BoardKey = [score: number, achievedAt: string, recordId: string];
 
 export type BoardValues = [viewerId: string, board: string, limit: number, ...afterKey: BoardKey];
 
@@ -14,10 +14,10 @@ export interface BoardRow extends AthleteRow {
   rank: number;
   score: number;
   achievedAt: string;
-  recordId: string | null;
+  recordId: string;
 }
 
-const SORT_KEY = '-score, achieved_at, user_id';
+const SORT_KEY = '-score, achieved_at, record_id';
 const IS_AFTER_KEY = `(${SORT_KEY}) > (-$4::integer, $5::timestamptz, $6::uuid)`;
 const ENTRY_COLUMNS = 'user_id, score, achieved_at, record_id';
 
@@ -74,7 +74,7 @@ export const selectGlobalBoard = defineStatement<[...BoardValues, rankOffset: nu
         select count(*) from board_entries
         where board = own.board and -score = -own.score
           and achieved_at between get_board_week_start(own.achieved_at) and own.achieved_at
-          and (achieved_at < own.achieved_at or user_id <= own.user_id)
+          and (achieved_at < own.achieved_at or record_id <= own.record_id)
       ),
       ${ENTRY_COLUMNS}
     from board_entries as own
@@ -115,6 +115,6 @@ export const selectPlaceLeaders = defineStatement<
   cross join lateral (${joinAthletes(`
     select false, 1, user_id, value as score, created_at as achieved_at, id as record_id from records
     where place_id = $2 and skill_id = skills.skill_id and status = 'validated'
-    order by value desc, created_at, user_id limit 1`)}) as leader
+    order by value desc, created_at, id limit 1`)}) as leader
   order by skills.athlete_count desc, skills.skill_id`,
 );

@@ -76,7 +76,7 @@ function buildBoard(
     rows.filter(row => !row.isOwnEntry),
     limit,
     toEntry,
-    (row): BoardCursor => [row.rank, row.score, row.achievedAt, row.athleteId],
+    (row): BoardCursor => [row.rank, row.score, row.achievedAt, row.recordId],
   );
   return { ...page, ownEntry: ownRow ? toEntry(ownRow) : null };
 }
@@ -102,7 +102,10 @@ export async function getCategoryBoard(
   query: BoardQuery,
 ): Promise<Board> {
   const rows = await selectBoardRows(pool, caller, category, query);
-  return buildBoard(rows, query.limit, row => toBoardEntry(settings, row, null));
+  return buildBoard(rows, query.limit, row => ({
+    ...toBoardEntry(settings, row, null),
+    recordId: null,
+  }));
 }
 
 export async function listPlaceLeaders(
