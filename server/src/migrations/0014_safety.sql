@@ -13,7 +13,7 @@ create table content_reports (
   -- Null for content whose author had already deleted their account.
   author_id uuid references users on delete cascade,
   -- The text as it was reported, so that a later edit does not hide it from the moderator.
-  excerpt text not null,
+  excerpt text not null default '',
   media_id uuid references media on delete set null,
   category content_report_category not null,
   note text not null default '' check (char_length(note) <= 500),
@@ -22,7 +22,6 @@ create table content_reports (
 );
 create unique index content_reports_open_target on content_reports (target_id, kind, reporter_id)
   where status = 'open';
-create index content_reports_queue on content_reports (created_at, id) where status = 'open';
 create index content_reports_reporter_id on content_reports (reporter_id);
 create index content_reports_author_id on content_reports (author_id);
 create index content_reports_media_id on content_reports (media_id) where media_id is not null;

@@ -11,7 +11,7 @@ import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
 import { buildPage, decodeCursor, timeCursorSchema } from '../database/pagination';
-import { acquireTransactionLock, runTransaction } from '../database/transaction';
+import { runTransaction } from '../database/transaction';
 import { notifyUser } from '../notifications/notify';
 import { awardBadges } from '../progress/badges';
 import { publishToUser } from '../realtime/publish';
@@ -22,13 +22,22 @@ const LIST_COLUMNS = {
   following: { owner: 'follows.followerId', member: 'follows.followeeId' },
 } as const;
 
-/** Serializes follows and blocks between two athletes, so that no follow outlives a block. */
-export function lockAthletePair(
+/**
+ * Locks both users' rows, so that no follow outlives a concurrent block. The id order prevents
+ * deadlocks between the triggers that update their counts.
+ */
+export async function lockAthletePair(
   transaction: Database,
   firstId: string,
   secondId: string,
 ): Promise<void> {
-  return acquireTransactionLock(transaction, `athletePair:${[firstId, secondId].sort().join()}`);
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', [firstId, secondId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 async function publishFollowChange(
@@ -40,7 +49,7 @@ async function publishFollowChange(
   await publishToUser(transaction, followeeId, { type: 'followersChanged' });
 }
 
-/** Call after the insert, whose trigger has locked the follower's row and updated its count. */
+/** Call after the insert, whose trigger has updated the count. */
 async function assertWithinFollowLimit(transaction: Database, followerId: string): Promise<void> {
   const { followingCount } = await transaction
     .selectFrom('users')
@@ -94,7 +103,10 @@ export function unfollowAthlete(
   caller: Caller,
   followeeId: string,
 ): Promise<void> {
-  return runTransaction(db, transaction => deleteFollow(transaction, caller.userId, followeeId));
+  return runTransaction(db, async transaction => {
+    await lockAthletePair(transaction, caller.userId, followeeId);
+    await deleteFollow(transaction, caller.userId, followeeId);
+  });
 }
 
 export async function listFollows(

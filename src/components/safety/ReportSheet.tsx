@@ -10,11 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/hooks';
 import { useToast } from '../../context/ToastContext';
 import { useValidatedForm } from '../../i18n/useValidatedForm';
-import { space } from '../../theme';
-import styled from 'styled-components/native';
 import { Button } from '../Button';
 import { FormSheet } from '../DiscardGuard';
 import { Pill } from '../Pill';
+import { PillGroup } from '../places/PillGroup';
 import { Text } from '../Text';
 import { FormTextField } from '../TextField';
 
@@ -55,7 +54,7 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
       footer={footer}
     >
       <Text color="quiet">{t('safety.report.message')}</Text>
-      <Categories role="radiogroup" aria-label={t('safety.report.category')}>
+      <PillGroup role="radiogroup" label={t('safety.report.category')}>
         {REPORT_CATEGORIES.map(value => (
           <Pill
             key={value}
@@ -65,7 +64,7 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
             onPress={() => category.onChange(value)}
           />
         ))}
-      </Categories>
+      </PillGroup>
       {fieldState.invalid && (
         <Text role="alert" variant="caption" color="destructive">
           {t('safety.report.categoryRequired')}
@@ -75,9 +74,3 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
     </FormSheet>
   );
 }
-
-const Categories = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  column-gap: ${space.x2}px;
-`;

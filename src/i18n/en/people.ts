@@ -14,12 +14,6 @@ export const people = {
     following_one: 'following',
     following_other: 'following',
   },
-  sections: {
-    label: 'Profile sections',
-    activity: 'Activity',
-    records: 'Records',
-    badges: 'Badges',
-  },
   unavailable: {
     title: 'This profile is not available',
     message: 'Search for another athlete to follow.',
@@ -40,13 +34,12 @@ export const people = {
   },
   suggestions: {
     title: 'Athletes to follow',
-    emptyTitle: 'Bring your crew',
     emptyMessage: 'There is nobody new to suggest. Send your profile to the people you train with.',
     reasons: {
       follower: 'Follows you',
       friendOfFriend: 'Followed by friends',
       active: 'Recently active',
-      popular: 'On Traction',
+      popular: 'Level {{level}}',
     },
   },
 } as const;

@@ -17,8 +17,8 @@ export const safety = {
       video: 'Report this video',
       event: 'Report this event',
     },
-    message: 'What is wrong? A moderator will look at it. The author is not told who reported it.',
-    category: 'What is wrong',
+    message: 'A moderator will look at it. The author is not told who reported it.',
+    category: 'What is wrong?',
     categoryRequired: 'Choose what is wrong.',
     note: 'Details (optional)',
     send: 'Send report',
@@ -60,6 +60,7 @@ export const safety = {
     takeDownTitle: 'Why is it taken down?',
     takenDown: 'Taken down. The author has been told why.',
     resetProfile: 'Reset name and photo',
+    resetAndSuspend: 'Reset them and suspend the account',
     removeContent: 'Remove the content',
     removeAndSuspend: 'Remove it and suspend the account',
     reasons: {

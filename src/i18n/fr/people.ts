@@ -17,12 +17,6 @@ export const people: Translation<typeof english> = {
     following_one: 'abonnement',
     following_other: 'abonnements',
   },
-  sections: {
-    label: 'Sections du profil',
-    activity: 'Activité',
-    records: 'Records',
-    badges: 'Badges',
-  },
   unavailable: {
     title: 'Ce profil n’est pas disponible',
     message: 'Cherche un autre athlète à suivre.',
@@ -43,14 +37,13 @@ export const people: Translation<typeof english> = {
   },
   suggestions: {
     title: 'Athlètes à suivre',
-    emptyTitle: 'Ramène ta team',
     emptyMessage:
       'Personne de nouveau à te proposer. Envoie ton profil à tes partenaires d’entraînement.',
     reasons: {
       follower: 'Te suit',
       friendOfFriend: 'Amis en commun',
       active: 'Activité récente',
-      popular: 'Sur Traction',
+      popular: 'Niveau {{level}}',
     },
   },
 };

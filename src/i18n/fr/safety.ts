@@ -20,9 +20,8 @@ export const safety: Translation<typeof english> = {
       video: 'Signaler cette vidéo',
       event: 'Signaler cet événement',
     },
-    message:
-      'Quel est le problème\u00a0? Un modérateur va vérifier. L’auteur ne saura pas que ça vient de toi.',
-    category: 'Le problème',
+    message: 'Un modérateur va vérifier. L’auteur ne saura pas que ça vient de toi.',
+    category: 'Quel est le problème\u00a0?',
     categoryRequired: 'Choisis le problème.',
     note: 'Précisions (facultatif)',
     send: 'Envoyer le signalement',
@@ -64,6 +63,7 @@ export const safety: Translation<typeof english> = {
     takeDownTitle: 'Pourquoi ce retrait\u00a0?',
     takenDown: 'Contenu retiré. L’auteur a reçu le motif.',
     resetProfile: 'Réinitialiser le nom et la photo',
+    resetAndSuspend: 'Les réinitialiser et suspendre le compte',
     removeContent: 'Supprimer le contenu',
     removeAndSuspend: 'Le supprimer et suspendre le compte',
     reasons: {

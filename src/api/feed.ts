@@ -1,0 +1,78 @@
+import {
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import {
+  feedRoutes,
+  type Activity,
+  type FeedScope,
+  type ReactionType,
+} from '@traction/core/api/feed';
+import { DEFAULT_PAGE_SIZE } from '@traction/core/api/page';
+import type { Route } from '@traction/core/api/route';
+import { applyReaction } from '@traction/core/feed';
+import { useEffect } from 'react';
+import { useAuth } from '../context/AuthContext';
+import { buildQueryKey, useApiList } from './hooks';
+import { updateCachedItem } from './listCache';
+import { useOptimisticToggle } from './useOptimisticToggle';
+
+const OFFLINE_ITEM_COUNT = 50;
+const OFFLINE_PAGE_COUNT = OFFLINE_ITEM_COUNT / DEFAULT_PAGE_SIZE;
+
+export const ACTIVITY_ROUTES: Route[] = [feedRoutes.listFeed, feedRoutes.listAthleteActivities];
+export const ACTIVITY_QUERY_KEYS = ACTIVITY_ROUTES.map(route => buildQueryKey(route));
+
+export type ActivityQuery = UseInfiniteQueryResult<{ items: Activity[] }>;
+
+export function useFeed(scope: FeedScope): ActivityQuery {
+  const queryClient = useQueryClient();
+  const input = { query: { scope } };
+  const feed = useApiList(feedRoutes.listFeed, input, { persistence: 'pinned' });
+
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = feed;
+  const itemCount = data?.items.length ?? 0;
+  const needsOfflineItems =
+    hasNextPage && itemCount < OFFLINE_ITEM_COUNT && !isFetching && !isError;
+  useEffect(() => {
+    if (needsOfflineItems) void fetchNextPage();
+  }, [needsOfflineItems, fetchNextPage]);
+
+  /** A refresh starts from the top, so it drops the deep pages instead of fetching each again. */
+  function refetchFirstPages() {
+    queryClient.setQueriesData<InfiniteData<unknown>>(
+      { queryKey: buildQueryKey(feedRoutes.listFeed, input) },
+      cached =>
+        cached && {
+          pages: cached.pages.slice(0, OFFLINE_PAGE_COUNT),
+          pageParams: cached.pageParams.slice(0, OFFLINE_PAGE_COUNT),
+        },
+    );
+    return feed.refetch();
+  }
+
+  return { ...feed, refetch: refetchFirstPages };
+}
+
+export function useAthleteActivities(userId: string, limit = DEFAULT_PAGE_SIZE): ActivityQuery {
+  return useApiList(feedRoutes.listAthleteActivities, { params: { id: userId }, query: { limit } });
+}
+
+export function useReactionToggle(activity: Activity, type: ReactionType): () => void {
+  const { api } = useAuth();
+  const queryClient = useQueryClient();
+  const { id } = activity;
+  return useOptimisticToggle({
+    key: `reaction:${id}:${type}`,
+    value: activity.myReactions.includes(type),
+    showValue: isSet =>
+      updateCachedItem<Activity>(queryClient, ACTIVITY_QUERY_KEYS, id, item =>
+        applyReaction(item, type, isSet),
+      ),
+    saveValue: isSet =>
+      api.call(isSet ? feedRoutes.addReaction : feedRoutes.removeReaction, {
+        params: { id, type },
+      }),
+  });
+}

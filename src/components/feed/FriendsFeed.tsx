@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeed } from '../../api/feed';
+import { useUser } from '../../context/AuthContext';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { EmptyState } from '../EmptyState';
+import { PeopleIcon } from '../icons/PeopleIcon';
+import { Column } from '../Layout';
+import { PagedList } from '../List';
+import { SuggestedAthletes } from '../people/SuggestedAthletes';
+import { SectionLabel } from '../SectionLabel';
+import { ActivityCard } from './ActivityCard';
+
+/** The activities of followed athletes, or athletes to follow when there are none. */
+export function FriendsFeed(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id: userId } = useUser();
+  const feed = useFeed('friends');
+  const ownActivityAction = {
+    label: t('feed.ownActivity'),
+    onPress: () => navigation.push('Activities', { userId }),
+  };
+  return (
+    <PagedList
+      query={feed}
+      getKey={activity => activity.id}
+      renderItem={activity => <ActivityCard activity={activity} />}
+      header={<SectionLabel title={t('feed.latest')} action={ownActivityAction} />}
+      empty={
+        <Column>
+          <EmptyState
+            icon={PeopleIcon}
+            title={t('feed.empty.friends.title')}
+            message={t('feed.empty.friends.message')}
+          />
+          <SuggestedAthletes />
+        </Column>
+      }
+    />
+  );
+}
