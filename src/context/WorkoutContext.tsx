@@ -1,3 +1,4 @@
+import { createWorkout, type WorkoutDetails } from '@traction/core/workout/createWorkout';
 import type { LiveWorkout } from '@traction/core/workout/liveWorkout';
 import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StorageGate } from '../components/StorageGate';
@@ -6,6 +7,7 @@ import {
   type ActiveWorkoutStore,
   type WorkoutChange,
 } from '../storage/activeWorkout';
+import { createId } from '../utils/createId';
 import { createRequiredContext } from '../utils/requiredContext';
 import { useAccount } from './AccountContext';
 import { useHistoryStorage } from './HistoryContext';
@@ -22,7 +24,7 @@ export function useLiveWorkout(): LiveWorkout | null {
 }
 
 /** Unlike `useLiveWorkout`, re-renders only when a workout starts or ends. */
-export function useLiveWorkoutId(): string | undefined {
+function useLiveWorkoutId(): string | undefined {
   const store = useWorkoutStore();
   return useSyncExternalStore(store.onChange, () => store.getWorkout()?.id);
 }
@@ -37,6 +39,25 @@ export function useUpdateWorkout(): (change: WorkoutChange) => Promise<boolean> 
     try {
       await store.updateWorkout(workoutId, change);
       return true;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+  };
+}
+
+/** Like `useUpdateWorkout`, but first starts a workout with `details` when none is live. */
+export function useUpsertWorkout(): (
+  change: WorkoutChange,
+  details?: WorkoutDetails,
+) => Promise<boolean> {
+  const store = useWorkoutStore();
+  const updateWorkout = useUpdateWorkout();
+  const { showError } = useToast();
+  return async (change, details) => {
+    if (store.getWorkout()) return updateWorkout(change);
+    try {
+      return await store.startWorkout(change(createWorkout(createId(), [], Date.now(), details)));
     } catch (error) {
       showError(error);
       return false;

@@ -1,4 +1,5 @@
 import { MAX_SETS_PER_SESSION } from '../api/sessions';
+import type { PlanItem } from '../api/training';
 import { SECOND_MS } from '../duration';
 import {
   countSets,
@@ -32,6 +33,15 @@ export function getCircuitDurationSec(
   exerciseCount: number,
 ): number {
   return Math.max(0, roundCount * exerciseCount * (workSec + restSec) - restSec);
+}
+
+/** Gives `item` one set per round, and shortens a hold that would outlast the interval. */
+export function fitItemToInterval(
+  item: PlanItem,
+  { roundCount, workSec, restSec }: CircuitTiming,
+): PlanItem {
+  const holdSec = item.holdSec === undefined ? undefined : Math.min(item.holdSec, workSec);
+  return { ...item, sets: roundCount, holdSec, restSec };
 }
 
 /** Returns the whole schedule in order. No rest follows the last interval. */

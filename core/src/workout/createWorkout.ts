@@ -3,9 +3,10 @@ import type { Exercise, PlanItem } from '../api/training';
 import { getUtcOffsetMin } from '../history/calendar';
 import { RECENT_WORKOUT_COUNT } from '../history/exerciseDigest';
 import { getSetValue } from '../history/totals';
+import { swapPlanItem } from './fitting';
 import type { LiveWorkout, WorkoutEntry } from './liveWorkout';
 import { getProgressedValue } from './progression';
-import { DEFAULT_REST_SEC, getMeasureUnit, getStartingValue } from './setValues';
+import { DEFAULT_REST_SEC, getMeasureUnit, getStartingValue, toMeasure } from './setValues';
 
 /** What prefills a new entry. */
 export interface PrefillSource {
@@ -76,14 +77,39 @@ export function createTargetEntry(id: string, item: PlanItem, source: PrefillSou
   };
 }
 
+/** Returns `item` at the reps or seconds that the athlete's recent results call for. */
+export function applyProgression(item: PlanItem, source: PrefillSource): PlanItem {
+  const recentSets = source.getRecentSets(item.exerciseId, RECENT_WORKOUT_COUNT);
+  const value = getProgressedValue(item, recentSets, source.getSavedLoadKg(item.exerciseId));
+  return { ...item, ...toMeasure(getMeasureUnit(item), value) };
+}
+
 /** An entry of a guided workout, whose target rises with the athlete's recent results. */
 export function createGuidedEntry(id: string, item: PlanItem, source: PrefillSource): WorkoutEntry {
-  const entry = createTargetEntry(id, item, source);
-  const recentSets = source.getRecentSets(item.exerciseId, RECENT_WORKOUT_COUNT);
-  const value = getProgressedValue(item, recentSets, entry.draft.loadKg);
-  return {
-    ...entry,
-    target: { sets: item.sets, value, isRaised: value > getSetValue(item) },
-    draft: { ...entry.draft, value },
+  const entry = createTargetEntry(id, applyProgression(item, source), source);
+  const { value } = entry.draft;
+  return { ...entry, target: { sets: item.sets, value, isRaised: value > getSetValue(item) } };
+}
+
+interface EntrySwap {
+  entry: WorkoutEntry;
+  original: Exercise;
+  replacement: Exercise;
+}
+
+/** An entry for `replacement` that carries over the target of `entry`, when it has one. */
+export function createReplacementEntry(
+  id: string,
+  { entry, original, replacement }: EntrySwap,
+  source: PrefillSource,
+): WorkoutEntry {
+  const { exerciseId, unit, target, draft } = entry;
+  if (!target) return createFreeEntry(id, replacement, source);
+  const item = {
+    exerciseId,
+    sets: target.sets,
+    restSec: draft.restSec,
+    ...toMeasure(unit, target.value),
   };
+  return createTargetEntry(id, swapPlanItem(item, original, replacement), source);
 }

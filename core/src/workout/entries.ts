@@ -28,6 +28,14 @@ export function insertEntry(
   return { ...workout, entries, openEntryId: entry.id };
 }
 
+/** Appends `entry`, or opens the entry that already has its exercise. */
+export function addOrOpenEntry(workout: LiveWorkout, entry: WorkoutEntry): LiveWorkout {
+  const existingEntry = workout.entries.find(({ exerciseId }) => exerciseId === entry.exerciseId);
+  return existingEntry
+    ? { ...workout, openEntryId: existingEntry.id }
+    : insertEntry(workout, entry);
+}
+
 export function removeEntry(workout: LiveWorkout, entryId: string): LiveWorkout {
   const index = findEntryIndex(workout, entryId);
   if (index === -1) return workout;

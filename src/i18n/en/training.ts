@@ -41,7 +41,7 @@ export const training = {
     unknown: 'Unknown exercise',
     missingMessage: 'This exercise is not on this phone yet. It arrives with the next sync.',
     cues: 'Cues',
-    difficulty: 'Difficulty',
+    difficulty: 'difficulty {{level}}/{{max}}',
     bestSet: 'Best set',
     savedLoad: 'Saved load',
     lastTime: 'Last time',

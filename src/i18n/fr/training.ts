@@ -45,7 +45,7 @@ export const training: Translation<typeof english> = {
     missingMessage:
       'Cet exercice n’est pas encore sur ce téléphone. Il arrive à la prochaine synchro.',
     cues: 'Consignes',
-    difficulty: 'Difficulté',
+    difficulty: 'difficulté {{level}}/{{max}}',
     bestSet: 'Meilleure série',
     savedLoad: 'Lest enregistré',
     lastTime: 'La dernière fois',

@@ -7,6 +7,7 @@ export const workout: Translation<typeof english> = {
   home: {
     upNext: 'À suivre · jour {{number}} sur {{total}}',
     lastTime: 'La dernière fois\u00a0: {{result}} · {{time}}',
+    viewPlan: 'Voir le programme',
     quickStart: 'Séance libre',
     firstTitle: 'Lance ta première séance',
     firstMessage: 'Un geste par série, avec ou sans réseau.',
@@ -31,6 +32,7 @@ export const workout: Translation<typeof english> = {
     noneTitle: 'Aucune séance en cours',
     completeTitle: 'Toutes les séries sont faites',
     completeMessage: 'Termine maintenant, ou continue avec un autre exercice.',
+    complete: 'Tout est fait · Terminer',
     discard: 'Abandonner la séance',
     discardTitle: 'Abandonner cette séance\u00a0?',
     discardMessage: 'Ses séries ne seront pas enregistrées.',
@@ -47,6 +49,7 @@ export const workout: Translation<typeof english> = {
     bestSetLabel: 'Série {{number}}\u00a0: {{result}}, record perso',
     best: 'Record',
     newBest: 'Record perso\u00a0: {{name}}, {{result}}',
+    previous: 'Dernière fois',
     reuse: 'Reprendre {{result}}',
     log: 'Valider la série {{number}}',
     restButton: 'Repos {{time}}',
@@ -83,6 +86,13 @@ export const workout: Translation<typeof english> = {
     permissionMessage:
       'Autorise les notifications pour entendre la fin du repos, téléphone verrouillé.',
     permissionAction: 'Autoriser',
+  },
+  permissions: {
+    notifications:
+      'Autorise les notifications pour entendre la fin du repos, téléphone verrouillé.',
+    alarms: 'Autorise les alarmes pour que ton repos sonne à l’heure, téléphone verrouillé.',
+    allow: 'Autoriser',
+    dismiss: 'Non merci',
   },
   hold: {
     start: 'Chronométrer',
@@ -126,6 +136,7 @@ export const workout: Translation<typeof english> = {
       intervals: 'Effort, repos, puis exercice suivant au bip.',
     },
     autoLog: 'Chaque intervalle valide sa série pour toi.',
+    eachRound: 'À chaque tour',
     rounds: 'Tours',
     start: 'Démarrer · {{duration}}',
     removeExercise: 'Retirer {{name}}',
@@ -140,10 +151,11 @@ export const workout: Translation<typeof english> = {
   trainHere: {
     title: 'M’entraîner ici',
     equipment: 'Matériel utilisable aujourd’hui',
-    day: 'Jour du programme',
-    allPossible: 'Ce spot a tout ce qu’il faut pour ce jour.',
-    swapCount_one: '{{count}} exercice remplacé pour ce spot.',
-    swapCount_other: '{{count}} exercices remplacés pour ce spot.',
+    asPlanned: 'Comme prévu',
+    unknownEquipment:
+      'Le matériel de ce spot n’est pas encore sur ton téléphone. Coche ce que tu vois.',
+    swapCount_one: '{{count}} exercice adapté',
+    swapCount_other: '{{count}} exercices adaptés',
     missing: {
       bars: 'Pas de barre ici',
       dips: 'Pas de barres à dips ici',

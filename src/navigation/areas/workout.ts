@@ -1,5 +1,12 @@
 import type { PlanInput } from '@traction/core/api/training';
+import { CatalogScreen } from '../../screens/workout/CatalogScreen';
+import { CircuitScreen } from '../../screens/workout/CircuitScreen';
+import { ExerciseScreen } from '../../screens/workout/ExerciseScreen';
+import { LiveWorkoutScreen } from '../../screens/workout/LiveWorkoutScreen';
+import { PlanEditorScreen } from '../../screens/workout/PlanEditorScreen';
+import { PlanScreen } from '../../screens/workout/PlanScreen';
 import { WorkoutScreen } from '../../screens/workout/WorkoutScreen';
+import { WorkoutSummaryScreen } from '../../screens/workout/WorkoutSummaryScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type WorkoutParams = {
@@ -18,4 +25,11 @@ export type WorkoutParams = {
 
 export const workoutScreens: ScreenRegistry<WorkoutParams> = {
   Workout: { component: WorkoutScreen, linkPath: 'workout' },
+  LiveWorkout: { component: LiveWorkoutScreen, hidesTabBar: true },
+  WorkoutSummary: { component: WorkoutSummaryScreen, hidesTabBar: true },
+  Circuit: { component: CircuitScreen, hidesTabBar: true },
+  Catalog: { component: CatalogScreen },
+  Exercise: { component: ExerciseScreen },
+  Plan: { component: PlanScreen },
+  PlanEditor: { component: PlanEditorScreen, hidesTabBar: true },
 };

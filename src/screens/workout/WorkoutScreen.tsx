@@ -1,8 +1,57 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { CalendarIcon } from '../../components/icons/CalendarIcon';
+import { PullUpIcon } from '../../components/icons/PullUpIcon';
+import { StepsIcon } from '../../components/icons/StepsIcon';
+import { ListGroup, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
+import { PlanSection } from '../../components/workout/home/PlanSection';
+import { StartSection } from '../../components/workout/home/StartSection';
+import { useTraining } from '../../context/TrainingContext';
+import { useFormatters } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/types';
 
-export function WorkoutScreen(): ReactElement {
+/** The Workout tab. */
+export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElement {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('common.tabs.workout')}>{null}</ScrollScreen>;
+  const { formatDate } = useFormatters();
+  const { exercises } = useTraining();
+
+  return (
+    <ScrollScreen
+      eyebrow={formatDate(Date.now(), 'weekdayDate')}
+      title={t('common.tabs.workout')}
+      actions={
+        <IconButton
+          icon={CalendarIcon}
+          label={t('workout.home.history')}
+          onPress={() => navigation.navigate('History')}
+        />
+      }
+    >
+      <StartSection />
+      <ListGroup>
+        <ListRow
+          title={t('workout.home.history')}
+          subtitle={t('workout.home.historyHint')}
+          icon={CalendarIcon}
+          onPress={() => navigation.navigate('History')}
+        />
+        <ListRow
+          title={t('workout.home.ladders')}
+          subtitle={t('workout.home.laddersHint')}
+          icon={StepsIcon}
+          onPress={() => navigation.navigate('Ladders')}
+        />
+        <ListRow
+          title={t('training.catalog.title')}
+          subtitle={t('training.exerciseCount', { count: exercises.length })}
+          icon={PullUpIcon}
+          onPress={() => navigation.navigate('Catalog')}
+        />
+      </ListGroup>
+      <PlanSection />
+    </ScrollScreen>
+  );
 }

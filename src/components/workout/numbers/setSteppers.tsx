@@ -12,9 +12,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../../context/PreferencesContext';
 import { formatClock, useFormatters } from '../../../i18n/format';
+import type { NumberRange } from './KeypadSheet';
 import { Stepper, type NumberUpdate } from './Stepper';
 
-export const REST_RANGE = { min: 0, max: MAX_REST_SEC };
+const REST_RANGE = { min: 0, max: MAX_REST_SEC };
 
 interface Props {
   value: number;
@@ -62,18 +63,33 @@ export function LoadStepper({ value: loadKg, onChange }: Props): ReactElement {
   );
 }
 
-/** Edits a rest in seconds. */
-export function RestStepper({ value, onChange }: Props): ReactElement {
+interface DurationStepperProps extends Props {
+  label: string;
+  step: number;
+  range: NumberRange;
+}
+
+/** Edits a duration in seconds, shown as a clock. */
+export function DurationStepper(props: DurationStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Stepper
-      label={t('workout.rest.title')}
       unitLabel={t('training.units.seconds')}
-      value={value}
-      valueText={formatClock(value)}
+      valueText={formatClock(props.value)}
+      {...props}
+    />
+  );
+}
+
+/** Edits the rest after a set. */
+export function RestStepper(props: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DurationStepper
+      label={t('workout.rest.title')}
       step={REST_STEP_SEC}
       range={REST_RANGE}
-      onChange={onChange}
+      {...props}
     />
   );
 }
