@@ -9,6 +9,7 @@ import { getCell, hasEncodingErrors, readTable, type Table, type TableRow } from
 import { SECOND_MS } from './duration';
 import { isSessionDurationValid } from './history/validation';
 import type { WeightUnit } from './profile';
+import { foldText } from './text';
 
 export { writeWorkoutCsv } from './csv/write';
 
@@ -38,6 +39,14 @@ interface ReaderState extends Omit<WorkoutCsv, 'workouts' | 'skippedRows'> {
   table: Table;
   dateIndex: DateIndex;
   workoutsByKey: Map<string, CsvWorkout>;
+  foldedTitles: Map<string, string>;
+}
+
+/** Memoized, because every row of a workout repeats its title. */
+function foldTitle({ foldedTitles }: ReaderState, title: string): string {
+  const foldedTitle = foldedTitles.get(title) ?? foldText(title);
+  foldedTitles.set(title, foldedTitle);
+  return foldedTitle;
 }
 
 /** Returns 0 when the row has no duration, and adds a warning when it has an invalid one. */
@@ -79,7 +88,7 @@ function addRow(state: ReaderState, row: TableRow, unit: WeightUnit): Rejection 
   if (isRejection(content)) return content;
 
   const title = unescapeFormula(getCell(table, row, 'title'));
-  const key = `${start.timeMs}|${getCell(table, row, 'workoutNumber')}|${title}`;
+  const key = `${start.timeMs}|${getCell(table, row, 'workoutNumber')}|${foldTitle(state, title)}`;
   if (content.kind === 'rest') {
     const previousSet = workoutsByKey.get(key)?.sets.at(-1);
     if (previousSet) previousSet.restSec ||= content.restSec;
@@ -112,6 +121,7 @@ export function readWorkoutCsv(
     table,
     dateIndex: buildDateIndex(table, dateOrder),
     workoutsByKey: new Map(),
+    foldedTitles: new Map(),
     warnings: [],
     needsUnit: false,
   };

@@ -32,7 +32,7 @@ export interface ColumnLayout {
 }
 
 const COLUMNS = Object.keys(COLUMN_PATTERNS) as Column[];
-const UNIT_SUFFIX_PATTERN = / (kgs?|lbs?|sec|s|meters|m|km|miles)$/;
+const UNIT_SUFFIX_PATTERN = / (kgs?|kilograms|lbs?|pounds|sec|s|meters|m|km|miles)$/;
 
 /** Strong keeps this column order in every language. */
 export const STRONG_LAYOUT: ColumnLayout = {

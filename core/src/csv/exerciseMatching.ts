@@ -22,7 +22,6 @@ const ALIASES: Record<string, string[]> = {
   handstand: ['Handstand Hold'],
   'front-lever': ['Front Lever Hold'],
   'hollow-hold': ['Hollow Body Hold'],
-  'high-knees': ['High Knee Skips'],
   'knee-push-up': ['Kneeling Push Up'],
   'l-sit': ['L-Sit Hold'],
   'lying-leg-raise': ['Flat Leg Raise'],

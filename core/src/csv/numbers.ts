@@ -19,14 +19,14 @@ export function isBlank(text: string): boolean {
 }
 
 export function parseWeightUnit(text: string): WeightUnit | undefined {
-  if (/^\s*kgs?\.?$/i.test(text)) return 'kg';
-  if (/^\s*lbs?\.?$/i.test(text)) return 'lb';
+  if (/^\s*(kg|kilogram)s?\.?$/i.test(text)) return 'kg';
+  if (/^\s*(lb|pound)s?\.?$/i.test(text)) return 'lb';
   return undefined;
 }
 
 /** Returns every value that `text` can mean, smallest magnitude first: "1,200" gives two. */
 function listReadings(text: string): number[] {
-  const asciiText = text.replace('−', '-');
+  const asciiText = text.normalize('NFKC').replace('−', '-');
   const readings = DECIMAL_PATTERN.test(asciiText) ? [Number(asciiText.replace(',', '.'))] : [];
   const [, integerPart, , fraction = '0'] = GROUPED_PATTERN.exec(asciiText) ?? [];
   if (integerPart) readings.push(Number(`${integerPart.replace(/[^\d-]/g, '')}.${fraction}`));

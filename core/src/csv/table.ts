@@ -33,7 +33,7 @@ export function getCell({ indexes }: ColumnLayout, { cells }: TableRow, column: 
 
 /** True for text that was not UTF-8 before it was decoded. */
 export function hasEncodingErrors(text: string): boolean {
-  return text.includes('\uFFFD') || text.includes('\0');
+  return text.includes('\uFFFD');
 }
 
 function splitLine(text: string, delimiter: string): string[] {
@@ -110,7 +110,8 @@ function parseRows(body: string, header: Header): TableRow[] {
 }
 
 export function readTable(text: string): Table {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  // The server refuses NUL characters, which PostgreSQL cannot store.
+  const normalizedText = text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
   const firstLines = normalizedText.split('\n', MAX_HEADER_LINE);
   const header = findHeader(firstLines);
   const bodyOffset = firstLines.slice(0, header.line).join('\n').length + 1;

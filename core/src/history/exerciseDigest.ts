@@ -3,7 +3,7 @@ import { workoutSetSchema, type WorkoutSet } from '../api/sessions';
 import { selectBestSets } from './bests';
 import { getSetValue } from './totals';
 
-export const RECENT_WORKOUT_COUNT = 3;
+export const RECENT_WORKOUT_COUNT = 6;
 /** A ladder step is complete once this many workouts have met its target. */
 export const REQUIRED_WORKOUT_COUNT = 2;
 export const MAX_TARGET_SETS = 10;

@@ -16,6 +16,7 @@ import {
 } from './manifest';
 import {
   createSnapshot,
+  isNewVersion,
   listLoadedSessions,
   planAppend,
   planRebuild,
@@ -78,13 +79,8 @@ export async function openHistoryStore(store: Store): Promise<HistoryStore> {
     return listLoadedSessions(snapshot);
   }
 
-  function isNewerThanLoaded({ id, updatedAt }: Session): boolean {
-    const loaded = snapshot.entriesById.get(id)?.session;
-    return !loaded || Date.parse(updatedAt) > Date.parse(loaded.updatedAt);
-  }
-
   async function upsertSessions(candidates: Session[]): Promise<void> {
-    const sessions = candidates.filter(isNewerThanLoaded);
+    const sessions = candidates.filter(session => isNewVersion(snapshot, session));
     if (sessions.length === 0) return;
     const areAllNew = sessions.every(({ id }) => !snapshot.entriesById.has(id));
     if (areAllNew && canAppendSessions(snapshot.digest, sessions)) {
@@ -103,7 +99,7 @@ export async function openHistoryStore(store: Store): Promise<HistoryStore> {
 
   async function mergeSessions(sessions: Session[]): Promise<void> {
     await loadMonths(sessions.map(getSessionMonth));
-    if (!sessions.some(isNewerThanLoaded)) return;
+    if (!sessions.some(session => isNewVersion(snapshot, session))) return;
     // An edit may have moved a session from another month.
     await loadAllSessions();
     await upsertSessions(sessions);

@@ -1,4 +1,4 @@
-import type { Session } from '@traction/core/api/sessions';
+import { sessionSchema, type Session } from '@traction/core/api/sessions';
 import { getSessionMonth } from '@traction/core/history/calendar';
 import {
   appendSessions,
@@ -27,6 +27,19 @@ export function createSnapshot(digest: HistoryDigest, loadedMonths: MonthEntries
 
 export function listLoadedSessions({ entriesById }: HistorySnapshot): Session[] {
   return [...entriesById.values()].map(entry => entry.session);
+}
+
+/** Parsing puts the keys in the schema's order. */
+function serializeSession(session: Session): string {
+  return JSON.stringify(sessionSchema.parse(session));
+}
+
+/** As on the server: `session` replaces the loaded version unless it is older or identical. */
+export function isNewVersion({ entriesById }: HistorySnapshot, session: Session): boolean {
+  const loaded = entriesById.get(session.id)?.session;
+  if (!loaded) return true;
+  const isOlder = Date.parse(session.updatedAt) < Date.parse(loaded.updatedAt);
+  return !isOlder && serializeSession(session) !== serializeSession(loaded);
 }
 
 function groupByMonth(entries: HistoryEntry[]): Map<string, HistoryEntry[]> {
