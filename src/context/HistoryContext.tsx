@@ -31,6 +31,13 @@ interface HistoryReads {
   getMonthSummary(month: string): MonthSummary;
 }
 
+interface HistoryPullState {
+  /** True during this phone's first download. */
+  isRestoring: boolean;
+  hasRestoreFailed: boolean;
+  refetch(): Promise<unknown>;
+}
+
 export type History = HistoryReads & HistorySync;
 
 const [HistoryContext, useHistoryStorage] = createRequiredContext<{
@@ -69,16 +76,21 @@ export function useHistory(): History {
 }
 
 /** As a query, the download runs again on focus, on reconnection and when the queue drains. */
-export function useHistoryPull(): { isRestoring: boolean; refetch(): Promise<unknown> } {
+export function useHistoryPull(): HistoryPullState {
   const { userId } = useAccount();
   const { store, sync } = useHistoryStorage();
-  const { isLoading, refetch } = useQuery({
+  const { isLoading, isLoadingError, refetch } = useQuery({
     queryKey: buildQueryKey(sessionRoutes.listChanges),
     queryFn: () => sync.pullChanges().then(store.getSyncCursor),
     enabled: userId !== null,
     meta: { persistence: 'none' },
   });
-  return { isRestoring: isLoading && store.getSyncCursor() === null, refetch };
+  const isFirstPull = store.getSyncCursor() === null;
+  return {
+    isRestoring: isFirstPull && isLoading,
+    hasRestoreFailed: isFirstPull && isLoadingError,
+    refetch: () => refetch(),
+  };
 }
 
 function HistoryPull(): null {

@@ -1,6 +1,10 @@
+import type { PlanItem } from '../api/training';
+import { findCatalogExercise } from '../catalog/exercises';
 import type { Ladder, LadderStep } from '../catalog/ladders';
 import type { HistoryDigest } from './digest';
 import { createExerciseDigest, REQUIRED_WORKOUT_COUNT } from './exerciseDigest';
+
+const STEP_REST_SEC = 120;
 
 export interface StepProgress extends LadderStep {
   /** Workouts that met the target without assistance, up to REQUIRED_WORKOUT_COUNT. */
@@ -23,6 +27,16 @@ export interface StepSuggestion {
   step: StepProgress;
   /** True when the previous step is complete and this one has never been logged. */
   isUnlocked: boolean;
+}
+
+export function toPlanItem({ exerciseId, target: { sets, value } }: LadderStep): PlanItem {
+  const isHold = findCatalogExercise(exerciseId)?.unit === 'seconds';
+  return {
+    exerciseId,
+    sets,
+    restSec: STEP_REST_SEC,
+    ...(isHold ? { holdSec: value } : { reps: value }),
+  };
 }
 
 function computeStepProgress(

@@ -1,5 +1,6 @@
 import type { Session, TrendPoint } from '../api/sessions';
-import { compareSessions } from './calendar';
+import { DAY_MS } from '../duration';
+import { compareSessions, getSessionDay } from './calendar';
 import type { HistoryEntry } from './digest';
 import { getSetValue } from './totals';
 
@@ -31,4 +32,14 @@ export function buildExerciseTrend(entries: HistoryEntry[], exerciseId: string):
       ...toTrendPoint(session, exerciseId),
       hasBest: bestSetIndexes.some(index => session.sets[index]?.exerciseId === exerciseId),
     }));
+}
+
+/** Returns the entries of the `dayCount` days that end with `today`. */
+export function selectRecentEntries(
+  trend: TrendEntry[],
+  dayCount: number,
+  today: string,
+): TrendEntry[] {
+  const cutoffMs = Date.parse(today) - dayCount * DAY_MS;
+  return trend.filter(entry => Date.parse(getSessionDay(entry)) > cutoffMs);
 }

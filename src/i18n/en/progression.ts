@@ -1,1 +1,24 @@
-export const progression = {} as const;
+export const progression = {
+  streak: {
+    weeks: '{{count, number}}-week streak',
+    start: 'Start a streak',
+    thisWeek: '{{done}}/{{target}} this week',
+  },
+  ladders: 'Ladders',
+  ladder: 'Ladder',
+  rule: 'Hit a step’s target in two workouts, without assistance, to move up.',
+  started: 'In progress',
+  finished: 'Completed',
+  notStarted: 'To discover',
+  stepNumber: 'Step {{number}} of {{total}}',
+  target: 'Target {{target}}',
+  metCount: 'Hit in {{done}} of {{required}} workouts',
+  lastTime: 'Last time',
+  stepStates: { completed: 'Completed', skipped: 'Behind you', current: 'You are here' },
+  unlocked: 'Next step unlocked',
+  withinReach: 'Next step in sight',
+  trainStep: 'Train this step',
+  topTitle: 'Top of the ladder',
+  topMessage: 'You have hit the hardest target. Film it for the Arena.',
+  openArena: 'Go to the Arena',
+} as const;

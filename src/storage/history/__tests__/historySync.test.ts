@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { createFakeApi } from '../../../../test/app/fakeApi';
 import { serveSessions } from '../../../../test/app/fakeSessionRoutes';
 import { createMemoryStorage } from '../../../../test/app/memoryStorage';
-import { buildSession, buildSet, editSession } from '../../../../test/support/sessions';
+import { buildSession } from '../../../../test/support/sessions';
 import { createApiClient } from '../../../api/client';
 import { openOfflineQueue } from '../../offlineQueue';
 import { createAccountStore } from '../../store';

@@ -1,0 +1,119 @@
+import { readFileSync } from 'node:fs';
+import { sessionRefusals } from '@traction/core/api/sessions';
+import { findCatalogExercise } from '@traction/core/catalog/exercises';
+import { buildCsvFile, getWorkoutFixturePath, tapRow } from '../support/historyJourney';
+import { defineScreenshotTour } from '../support/screenshots';
+
+function scrollToText(phone, text, block = 'start') {
+  return phone
+    .getText(text)
+    .last()
+    .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
+}
+
+async function captureSessionScreens(phone, { capture, t, locale }) {
+  await phone.openLink('history');
+  await phone.tapButton(t('history.previousMonth'));
+  await capture(phone, 'month');
+  await scrollToText(phone, t('history.recap'));
+  await capture(phone, 'list');
+  await tapRow(phone, /min ·/);
+  await capture(phone, 'session');
+  await phone.tapButton(t('history.session.delete'));
+  await capture(phone, 'session-delete');
+  await phone.tapButton(t('common.cancel'));
+  await capture(phone, 'session-end');
+
+  await phone.tapButton(t('common.edit'));
+  await capture(phone, 'editor');
+  await phone.page.getByLabel(t('history.editor.duration')).fill('99999');
+  await phone.tapButton(t('common.save'));
+  await capture(phone, 'editor-invalid');
+  await phone.page.getByLabel(t('history.editor.duration')).fill('50');
+  await phone.setOffline(true);
+  await phone.tapButton(t('common.save'));
+  await capture(phone, 'session-offline');
+
+  const { status, code, message } = sessionRefusals.unknownExercise;
+  await phone.page.route(/\/api\/sessions\/[\da-f-]{36}$/, route =>
+    route.fulfill({ status, json: { code, message: message[locale] } }),
+  );
+  await phone.setOffline(false);
+  await scrollToText(phone, t('history.sync.correct'), 'end');
+  await capture(phone, 'session-refused');
+  await phone.tapButton(t('common.back'));
+}
+
+async function captureProgressScreens(phone, { capture, t, locale }) {
+  await tapRow(phone, t('history.trends.title'));
+  await capture(phone, 'trends');
+  await phone.page.getByRole('searchbox', { name: t('history.trends.search') }).fill('dip');
+  await tapRow(phone, new RegExp(`^${findCatalogExercise('dip').name[locale]}`));
+  await capture(phone, 'trend');
+  await scrollToText(phone, t('history.trends.total'), 'center');
+  await capture(phone, 'trend-list');
+
+  await phone.openLink('ladders');
+  await capture(phone, 'ladders');
+  await tapRow(
+    phone,
+    new RegExp(
+      `^${findCatalogExercise('one-arm-pull-up').name[locale].slice(0, 7)}.*(pull-up|bras)`,
+    ),
+  );
+  await capture(phone, 'ladder');
+}
+
+async function captureImportScreens(phone, { capture, t }) {
+  const pickText = (label, text) =>
+    phone.pickFiles(() => phone.tapButton(label), buildCsvFile(text));
+  const text = `${readFileSync(getWorkoutFixturePath('strong-comma'))}05/03/2026,Mix,30m,Running,1,0,0,5,1500\n05/03/2026,Mix,30m,Squat (Barbell),1,60,8\nTotal,,,,,,30`;
+
+  await tapRow(phone, t('workoutImport.title'));
+  await pickText(t('workoutImport.pickFile'), 'name,price\napple,3');
+  await capture(phone, 'import-error');
+  await pickText(t('workoutImport.pickOtherFile'), text);
+  await capture(phone, 'import-date-order');
+  await tapRow(phone, t('workoutImport.dateOrder.dayFirst'));
+  await capture(phone, 'import-preview');
+  await phone.tapButton(t('workoutImport.skippedCount', { count: 2 }));
+  await capture(phone, 'import-skipped');
+  await phone.tapButton(t('common.close'));
+  await tapRow(phone, /^Chest Dip/);
+  await capture(phone, 'import-match');
+  await phone.tapButton(t('common.close'));
+  await phone.tapButton(t('workoutImport.start', { count: 3 }));
+  await capture(phone, 'import-done');
+  await phone.tapButton(t('common.done'));
+  await capture(phone, 'month-offline');
+  await tapRow(phone, t('workoutImport.title'));
+  await capture(phone, 'import-intro');
+}
+
+async function captureEmptyStates(phone, { capture, t }) {
+  await phone.page.route('**/api/sessions/changes*', () => undefined);
+  await phone.restartApp();
+  await phone.openTab(t('common.tabs.workout'));
+  await phone.openLink('history');
+  await capture(phone, 'loading');
+  await phone.setOffline(true);
+  await phone.restartApp();
+  await phone.openTab(t('common.tabs.workout'));
+  await phone.openLink('history');
+  await capture(phone, 'empty-offline');
+}
+
+defineScreenshotTour('history', async tour => {
+  const { server, world, openPhone, capture, t } = tour;
+  await server.grantPro(world.athlete.id);
+  const phone = await openPhone({ athlete: world.athlete });
+  await phone.openTab(t('common.tabs.workout'));
+  await scrollToText(phone, t('history.cards.lastWorkout'), 'center');
+  await capture(phone, 'workout-tiles');
+  await captureSessionScreens(phone, tour);
+  await captureProgressScreens(phone, tour);
+
+  const newPhone = await openPhone({ athlete: await server.createAthlete() });
+  await captureEmptyStates(newPhone, tour);
+  await captureImportScreens(newPhone, tour);
+});
