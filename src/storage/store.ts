@@ -23,6 +23,8 @@ export interface Store {
   /** Returns the keys that start with `prefix`, sorted. */
   listKeys(prefix: string): Promise<string[]>;
   removeAll(prefix: string): Promise<void>;
+  /** Removes every value and ignores later writes. */
+  destroy(): Promise<void>;
 }
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
@@ -38,6 +40,7 @@ function decodeValue<Value>(text: string, format: StorageFormat<Value>): Value {
 
 function createStore(storage: KeyValueStorage, namespace: string): Store {
   const runExclusive = createMutex();
+  let isDestroyed = false;
 
   async function removeMatching(isMatch: (storageKey: string) => boolean): Promise<void> {
     const storageKeys = (await storage.getAllKeys()).filter(isMatch);
@@ -45,6 +48,7 @@ function createStore(storage: KeyValueStorage, namespace: string): Store {
   }
 
   async function writeText(key: string, text: string): Promise<void> {
+    if (isDestroyed) return;
     try {
       await storage.setItem(namespace + key, text);
     } catch (error) {
@@ -78,6 +82,12 @@ function createStore(storage: KeyValueStorage, namespace: string): Store {
       .sort();
   }
 
+  function removeAll(prefix: string): Promise<void> {
+    return runExclusive(() =>
+      removeMatching(storageKey => storageKey.startsWith(namespace + prefix)),
+    );
+  }
+
   return {
     read: (key, format) => runExclusive(() => readValue(key, format)),
     write(key, { version }, data) {
@@ -86,8 +96,11 @@ function createStore(storage: KeyValueStorage, namespace: string): Store {
     },
     remove: key => runExclusive(() => storage.removeItem(namespace + key)),
     listKeys: prefix => runExclusive(() => listKeys(prefix)),
-    removeAll: prefix =>
-      runExclusive(() => removeMatching(storageKey => storageKey.startsWith(namespace + prefix))),
+    removeAll,
+    destroy() {
+      isDestroyed = true;
+      return removeAll('');
+    },
   };
 }
 

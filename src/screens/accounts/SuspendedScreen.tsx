@@ -1,3 +1,32 @@
-export function SuspendedScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenLegalPage } from '../../api/accounts';
+import { AccountDataRows } from '../../components/accounts/AccountDataRows';
+import { SignOutRows } from '../../components/accounts/SignOutRows';
+import { Banner } from '../../components/Banner';
+import { ShieldIcon } from '../../components/icons/ShieldIcon';
+import { ScrollScreen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
+import { useUser } from '../../context/AuthContext';
+
+/** Replaces the app for a suspended account, with the moderator's reason. */
+export function SuspendedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { suspensionReason } = useUser();
+  const openLegalPage = useOpenLegalPage();
+  return (
+    <ScrollScreen eyebrow={t('common.appName')} title={t('accounts.suspended.title')}>
+      <Text color="quiet">{t('accounts.suspended.message')}</Text>
+      <Banner
+        icon={ShieldIcon}
+        title={t('accounts.suspended.reason')}
+        message={suspensionReason ?? ''}
+        action={{ label: t('accounts.suspended.contest'), onPress: () => openLegalPage('contact') }}
+      />
+      <SectionLabel title={t('settings.data.title')} />
+      <AccountDataRows />
+      <SignOutRows />
+    </ScrollScreen>
+  );
 }
