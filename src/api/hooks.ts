@@ -32,6 +32,7 @@ interface QueryOptions {
   persistence?: Persistence;
   /** Shows the previous input's data while the new input loads. */
   keepsPreviousData?: boolean;
+  staleTimeMs?: number;
 }
 
 interface MutationOptions<R extends Route> {
@@ -56,11 +57,13 @@ function buildSharedOptions({
   enabled = true,
   persistence = 'recent',
   keepsPreviousData,
+  staleTimeMs,
 }: QueryOptions) {
   return {
     enabled,
     meta: { persistence },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    ...(staleTimeMs !== undefined && { staleTime: staleTimeMs }),
     ...(persistence === 'none' && { gcTime: MINUTE_MS }),
   };
 }

@@ -22,13 +22,15 @@ export function List<Item>({ gap, onRefresh, ...listProps }: ListProps<Item>): R
   return <FlatList windowSize={WINDOW_SIZE} {...scrollProps} {...listProps} />;
 }
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<
+  ListProps<Item>,
+  'gap' | 'onScroll' | 'maintainVisibleContentPosition'
+> {
   query: UseInfiniteQueryResult<{ items: Item[] }>;
   getKey(item: Item): string;
   renderItem(item: Item, index: number): ReactElement | null;
   header?: ReactElement;
   empty: ReactElement;
-  gap?: Space;
 }
 
 /** A `List` over `useApiList`, with paging, pull to refresh and every state. */
@@ -38,7 +40,7 @@ export function PagedList<Item>({
   renderItem,
   header,
   empty,
-  gap,
+  ...listProps
 }: PagedListProps<Item>): ReactElement {
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
@@ -55,7 +57,7 @@ export function PagedList<Item>({
       data={query.data && !isRefusal(query.error) ? query.data.items : []}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
-      gap={gap}
+      {...listProps}
       onRefresh={query.refetch}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       ListHeaderComponent={header}

@@ -9,7 +9,7 @@ export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
 
 export const credentialSchema = z.object({
   idToken: z.string().min(1).max(8192),
-  /** The raw nonce. Required when `idToken` has a nonce claim. */
+  /** The raw nonce, whose SHA-256 is the token's nonce claim. */
   nonce: z.string().max(256).optional(),
   /** Apple gives the name to the device, once, and never puts it in the token. */
   name: createTextSchema(0, 200).optional(),

@@ -15,6 +15,8 @@ const mailSettingsSchema = z.object({
 });
 
 const appleSettingsSchema = z.object({
+  PUBLIC_URL: z.url(),
+  APPLE_SERVICE_ID: z.string().default(''),
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
   APPLE_SIGN_IN_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
@@ -33,6 +35,9 @@ function createAppleTokens(environment: Environment): AppleTokenClient | null {
     teamId: variables.APPLE_TEAM_ID,
     keyId: variables.APPLE_SIGN_IN_KEY_ID,
     privateKey: variables.APPLE_SIGN_IN_PRIVATE_KEY,
+    redirectUris: {
+      [variables.APPLE_SERVICE_ID]: new URL('/auth/apple/callback', variables.PUBLIC_URL).href,
+    },
   });
 }
 

@@ -15,6 +15,8 @@ interface AppleCredentials {
   teamId: string;
   keyId: string;
   privateKey: string;
+  /** By client id. A code from the web flow that Android uses must be exchanged with its URI. */
+  redirectUris: Record<string, string>;
 }
 
 const tokenResponseSchema = z.object({ refresh_token: z.string() });
@@ -54,9 +56,11 @@ export function createAppleTokenClient(
 
   return {
     async exchangeCode(clientId, code) {
+      const redirectUri = credentials.redirectUris[clientId];
       const response = await postForm('/auth/token', clientId, {
         grant_type: 'authorization_code',
         code,
+        ...(redirectUri && { redirect_uri: redirectUri }),
       });
       return tokenResponseSchema.parse(await response.json()).refresh_token;
     },

@@ -40,8 +40,14 @@ async function verifyClaims(issuer: IdentityIssuer, idToken: string): Promise<JW
 }
 
 /** The claim is the nonce's SHA-256, so a stolen token does not reveal the nonce that it needs. */
-function isNonceValid(claim: unknown, nonce: string | undefined): boolean {
-  return claim === (nonce === undefined ? undefined : hash('sha256', nonce, 'hex'));
+function isNonceValid(
+  provider: IdentityProvider,
+  claim: unknown,
+  nonce: string | undefined,
+): boolean {
+  if (nonce !== undefined) return claim === hash('sha256', nonce, 'hex');
+  // Google's iOS SDK adds a nonce of its own, which it checks and never reveals.
+  return provider === 'google' || claim === undefined;
 }
 
 export async function verifyIdentityToken(
@@ -50,7 +56,7 @@ export async function verifyIdentityToken(
   { idToken, nonce, name, authorizationCode }: Credential,
 ): Promise<VerifiedIdentity> {
   const claims = await verifyClaims(adapters.identityIssuers[provider], idToken);
-  if (!claims.sub || !isNonceValid(claims.nonce, nonce)) {
+  if (!claims.sub || !isNonceValid(provider, claims.nonce, nonce)) {
     throw new RefusalError(authRefusals.invalidIdentityToken);
   }
   return {

@@ -12,6 +12,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useAuth } from '../../context/AuthContext';
+import { usePosition } from '../../context/PositionContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useTraining } from '../../context/TrainingContext';
 import { useAsyncAction } from '../../utils/useAsyncAction';
@@ -24,6 +25,7 @@ export function OnboardingScreen(): ReactElement {
   const { signOut } = useAuth();
   const { preferences } = usePreferences();
   const { chooseStarterPlan } = useTraining();
+  const { refreshPosition } = usePosition();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, getValues } = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
@@ -36,6 +38,7 @@ export function OnboardingScreen(): ReactElement {
 
   const finishOnboarding = useAsyncAction(async () => {
     const profile = getValues();
+    void refreshPosition();
     await chooseStarterPlan(profile.level, profile.goals);
     await updateProfile({ ...profile, ...preferences, isOnboarded: true });
   });
