@@ -120,11 +120,17 @@ export async function openOfflineQueue(
 
   function flush(): Promise<void> {
     clearTimeout(retryTimer);
-    activeFlush ??= drainEntries()
-      .catch(scheduleRetry)
-      .finally(() => {
+    activeFlush ??= drainEntries().then(
+      () => {
         activeFlush = null;
-      });
+        // An entry can arrive between the end of the drain and this callback.
+        return findPendingEntry() && flush();
+      },
+      () => {
+        activeFlush = null;
+        scheduleRetry();
+      },
+    );
     return activeFlush;
   }
 
