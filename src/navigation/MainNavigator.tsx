@@ -1,9 +1,9 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { Celebrations } from '../components/profile/Celebrations';
 import { useAccount } from '../context/AccountContext';
 import { BillingSync } from '../context/BillingSync';
-import { CelebrationProvider } from '../context/CelebrationContext';
 import { PushSync } from '../context/PushSync';
 import { RealtimeSync } from '../context/RealtimeSync';
 import { fonts, type Theme } from '../theme';
@@ -54,12 +54,12 @@ export function MainNavigator(): ReactElement {
           <BillingSync />
         </>
       )}
-      <CelebrationProvider>
-        <Stack.Navigator {...STACK_PROPS}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          {renderStackScreens({ isGuest, isInsideTab: false })}
-        </Stack.Navigator>
-      </CelebrationProvider>
+
+      <Stack.Navigator {...STACK_PROPS}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {renderStackScreens({ isGuest, isInsideTab: false })}
+      </Stack.Navigator>
+      {!isGuest && <Celebrations />}
     </NavigationContainer>
   );
 }

@@ -6,6 +6,7 @@ import { appleTokenJobs } from './appleTokens';
 import { deleteAccount } from './deletion';
 import { registerDeletionPage } from './deletionPage/register';
 import { deleteOldEmailCodesJob, sendEmailCode } from './emailCodes';
+import { exportAccount } from './export';
 import { linkIdentity, listIdentities, verifyEmailIdentity } from './identities';
 
 export const accountsModule: Module = {
@@ -25,6 +26,7 @@ export const accountsModule: Module = {
     router.add(accountRoutes.linkProvider, async ({ caller, params, body }) =>
       linkIdentity(db, caller, await verifyIdentityToken(context, params.provider, body)),
     );
+    router.add(accountRoutes.exportAccount, ({ caller }) => exportAccount(context, caller.userId));
     router.add(accountRoutes.deleteAccount, ({ caller }) => deleteAccount(context, caller.userId));
     await registerDeletionPage(router, context);
   },

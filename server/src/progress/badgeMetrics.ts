@@ -5,19 +5,37 @@ import type { Database } from '../database/connection';
 
 export type MetricValues = Partial<Record<BadgeMetric, number>>;
 
-function countXpAwards(cause: XpCause): (userId: string) => RawBuilder<number> {
+type CountQuery = (userId: string) => RawBuilder<number>;
+
+function countXpAwards(cause: XpCause): CountQuery {
   return userId =>
     sql`select count(*) from xp_awards where user_id = ${userId} and cause = ${cause}`;
 }
 
-const COUNT_QUERIES: Partial<Record<BadgeMetric, (userId: string) => RawBuilder<number>>> = {
+function countRecorded(column: 'skillId' | 'category', minTier: Tier | null): CountQuery {
+  return userId => sql`
+    select count(distinct ${sql.ref(column)}) from records
+    where user_id = ${userId} and status = 'validated' and tier_points >= ${getTierPoints(minTier)}`;
+}
+
+const COUNT_QUERIES: Record<BadgeMetric, CountQuery> = {
+  recordedSkills: countRecorded('skillId', null),
+  goldSkills: countRecorded('skillId', 'Gold'),
+  diamondSkills: countRecorded('skillId', 'Diamond'),
+  rankedCategories: countRecorded('category', 'Bronze'),
   sessions: countXpAwards('session'),
   checkIns: countXpAwards('checkin'),
   reviews: countXpAwards('review'),
   approvedPlaces: countXpAwards('place'),
   visitedPlaces: userId =>
     sql`select count(distinct place_id) from check_ins where user_id = ${userId}`,
-  followers: userId => sql`select count(*) from follows where followee_id = ${userId}`,
+  approvedPhotos: userId =>
+    sql`select count(*) from photos where user_id = ${userId} and status = 'approved'`,
+  followers: userId => sql`select follower_count from users where id = ${userId}`,
+  organizedEvents: userId => sql`select count(*) from events where organizer_id = ${userId}`,
+  joinedEvents: userId => sql`
+    select count(*) from event_attendees join events on events.id = event_id
+    where user_id = ${userId} and organizer_id is distinct from user_id`,
 };
 
 export async function measureSubject(
@@ -26,7 +44,7 @@ export async function measureSubject(
   subject: BadgeSubject,
 ): Promise<MetricValues> {
   const columns = BADGE_METRICS[subject].map(metric =>
-    sql<number>`(${COUNT_QUERIES[metric]?.(userId) ?? sql`0`})`.as(metric),
+    sql<number>`(${COUNT_QUERIES[metric](userId)})`.as(metric),
   );
   return db.selectNoFrom(columns).executeTakeFirstOrThrow();
 }

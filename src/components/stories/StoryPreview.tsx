@@ -45,7 +45,7 @@ export function StoryPreview({ story }: Props): ReactElement {
   );
 
   return (
-    <Container $fill $gap={space.x4} style={{ paddingBottom: space.x3 + bottomInset }}>
+    <Column $fill $gap={space.x4} style={{ paddingBottom: space.x3 + bottomInset }}>
       <Frame>
         {base64Png !== null && (
           <Picture
@@ -62,13 +62,9 @@ export function StoryPreview({ story }: Props): ReactElement {
         isLoading={base64Png === null || shareImage.isRunning}
         onPress={() => base64Png && shareImage.run(base64Png)}
       />
-    </Container>
+    </Column>
   );
 }
-
-const Container = styled(Column)`
-  padding: 0 ${space.x4}px;
-`;
 
 const Frame = styled.View`
   flex: 1;

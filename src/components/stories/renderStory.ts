@@ -84,7 +84,7 @@ function drawStory(painter: Painter, story: Story): void {
     letterSpacing: 8,
   });
   drawFigureCard(painter, story.figures);
-  painter.drawText(story.athleteName, {
+  painter.drawText(story.byline, {
     ...FULL_LINE,
     centerY: 1660,
     fontSize: 56,

@@ -25,12 +25,12 @@ export interface Story {
   artwork: StoryArtwork;
   mainFigure: StoryFigure;
   figures: StoryFigure[];
-  athleteName: string;
+  byline: string;
   footnote: string;
 }
 
 /** The story as one sentence, for screen readers. */
-export function describeStory({ eyebrow, title, mainFigure, figures, athleteName }: Story): string {
+export function describeStory({ eyebrow, title, mainFigure, figures, byline }: Story): string {
   const figureTexts = [mainFigure, ...figures].map(({ value, label }) => `${value} ${label}`);
-  return [eyebrow, title, ...figureTexts, athleteName].join(', ');
+  return [eyebrow, title, ...figureTexts, byline].join(', ');
 }

@@ -1,4 +1,5 @@
 export const profile = {
+  eyebrow: 'Your progress',
   xpToNextLevel: '{{count, number}} XP to level {{level}}',
   memberSince: 'Since {{date}}',
   share: 'Share my profile',

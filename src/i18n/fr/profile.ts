@@ -2,6 +2,7 @@ import type { profile as english } from '../en/profile';
 import type { Translation } from '../translation';
 
 export const profile: Translation<typeof english> = {
+  eyebrow: 'Ta progression',
   xpToNextLevel: 'Encore {{count, number}} XP pour le niveau {{level}}',
   memberSince: 'Depuis {{date}}',
   share: 'Partager mon profil',

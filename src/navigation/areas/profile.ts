@@ -1,4 +1,5 @@
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import { StoryScreen } from '../../screens/profile/StoryScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type ProfileParams = {
@@ -12,4 +13,5 @@ export type ProfileParams = {
 
 export const profileScreens: ScreenRegistry<ProfileParams> = {
   Profile: { component: ProfileScreen, linkPath: 'profile' },
+  Story: { component: StoryScreen, hidesTabBar: true },
 };
