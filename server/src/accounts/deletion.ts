@@ -1,10 +1,12 @@
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
+import { cancelEventsByOrganizer } from '../events/cancellation';
 import { enqueueAppleTokenRevocation } from './appleTokens';
 
 /** Foreign keys delete or anonymize the rest, and triggers remove the media files. */
 export async function deleteAccount({ db, callers }: Context, userId: string): Promise<void> {
   await runTransaction(db, async transaction => {
+    await cancelEventsByOrganizer(transaction, userId);
     await enqueueAppleTokenRevocation(transaction, userId);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
   });

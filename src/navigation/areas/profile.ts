@@ -13,5 +13,5 @@ export type ProfileParams = {
 
 export const profileScreens: ScreenRegistry<ProfileParams> = {
   Profile: { component: ProfileScreen, linkPath: 'profile' },
-  Story: { component: StoryScreen, hidesTabBar: true },
+  Story: { component: StoryScreen, hidesTabBar: true, linkPath: 'stories/:kind' },
 };

@@ -1,0 +1,33 @@
+import { recordRoutes } from '@traction/core/api/records';
+import { sessionRoutes } from '@traction/core/api/sessions';
+import { defineScreenshotTour } from '../support/screenshots';
+
+defineScreenshotTour('profile', async ({ server, world, openPhone, capture, t, locale }) => {
+  const { athlete } = world;
+  if (locale === 'fr')
+    await server.updateUser(athlete.id, { displayName: 'Éléonore Lefèvre-Çağlayan Démo' });
+  const phone = await openPhone({ athlete });
+  await phone.openTab(t('common.tabs.profile'));
+  await capture(phone, 'top');
+
+  const lockedBadge = phone.getButton(/^Inspiration/);
+  await lockedBadge.scrollIntoViewIfNeeded();
+  await capture(phone, 'badges');
+  await lockedBadge.click();
+  await capture(phone, 'badge');
+  await phone.tapButton(t('common.close'));
+
+  const [best] = (await athlete.call(recordRoutes.listBests, { params: { id: athlete.id } })).items;
+  const [session] = (await athlete.call(sessionRoutes.listSessions)).items;
+  const storyQueries = {
+    profile: '',
+    record: `recordId=${best?.recordId}`,
+    session: `sessionId=${session?.id}`,
+    recap: `month=${session?.startedAt.slice(0, 7)}`,
+  };
+  for (const [kind, query] of Object.entries(storyQueries)) {
+    await phone.openLink(`stories/${kind}?${query}`);
+    await phone.getButton(t('common.share')).click({ trial: true });
+    await capture(phone, `story-${kind}`);
+  }
+});
