@@ -6,6 +6,7 @@ defineScreenshotTour('profile', async ({ server, world, openPhone, capture, t, l
   const { athlete } = world;
   if (locale === 'fr')
     await server.updateUser(athlete.id, { displayName: 'Éléonore Lefèvre-Çağlayan Démo' });
+  await server.grantPro(athlete.id);
   const phone = await openPhone({ athlete });
   await phone.openTab(t('common.tabs.profile'));
   await capture(phone, 'top');
