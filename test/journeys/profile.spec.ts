@@ -20,11 +20,12 @@ test('shares the profile as a 1080×1920 story image', async ({ server, openPhon
   });
 });
 
-test('celebrates a badge earned since the last launch', async ({ server, openPhone }) => {
+test('celebrates a badge earned while the phone was offline', async ({ server, openPhone }) => {
   const athlete = await server.createAthlete();
   const phone = await openPhone({ athlete });
   await phone.openTab('Profile');
   await phone.getButton(/First rep, Locked/).waitFor();
+  await phone.setOffline(true);
   const now = new Date().toISOString();
 
   await athlete.call(sessionRoutes.saveSession, {
@@ -36,7 +37,7 @@ test('celebrates a badge earned since the last launch', async ({ server, openPho
       sets: [{ exerciseId: 'pull-up', reps: 5, restSec: 60 }],
     },
   });
-  await phone.restartApp();
+  await phone.setOffline(false);
 
   await expect(phone.getText('New badge')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { BADGE_METRICS, type BadgeMetric, type BadgeSubject } from '@traction/core/badges';
+import { getTierPoints, type Tier } from '@traction/core/tiers';
 import type { XpCause } from '@traction/core/xp';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
