@@ -28,7 +28,7 @@ interface FittedDay {
 interface StartWorkout {
   startQuickWorkout(): void;
   startPlanDay(plan: Plan, dayIndex: number, fittedDay?: FittedDay): void;
-  repeatSession(session: Session): void;
+  repeatSession(session: Pick<Session, 'sets' | 'title'>): void;
 }
 
 export function usePrefillSource(): PrefillSource {

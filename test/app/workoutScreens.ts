@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openActiveWorkoutStore } from '../../src/storage/activeWorkout';
+import { loadDeviceState } from '../../src/storage/deviceState';
 import { openHistoryStore } from '../../src/storage/history/historyStore';
 import { createAccountStore } from '../../src/storage/store';
 import { buildUser, createTestDevice } from './renderApp';
@@ -21,6 +22,7 @@ export async function renderWorkoutScreen(
   name,
   { workout, sessions = [], user = buildUser(), params, device = createTestDevice() } = {},
 ) {
+  await (await loadDeviceState(device.services)).savePreferences(user);
   const store = createAccountStore(device.services.storage, user.id);
   await (await openHistoryStore(store)).mergeSessions(sessions);
   if (workout) await (await openActiveWorkoutStore(store, jest.fn())).startWorkout(workout);

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextStepTile } from '../../components/history/NextStepTile';
+import { StreakPill } from '../../components/history/StreakPill';
+import { TrendCards } from '../../components/history/TrendCards';
 import { IconButton } from '../../components/IconButton';
 import { CalendarIcon } from '../../components/icons/CalendarIcon';
 import { PullUpIcon } from '../../components/icons/PullUpIcon';
@@ -30,7 +33,10 @@ export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElem
         />
       }
     >
+      <StreakPill />
       <StartSection />
+      <TrendCards />
+      <NextStepTile />
       <ListGroup>
         <ListRow
           title={t('workout.home.history')}
