@@ -13,6 +13,7 @@ type PlaceRow = [
   lon: number,
   equipment: Equipment[],
   amenities: Amenity[],
+  town?: string,
 ];
 
 // Made up: none of these places exists.
@@ -54,8 +55,15 @@ const PARKS: PlaceRow[] = [
     ['bars', 'dips', 'other'],
     ['parking', 'restrooms'],
   ],
-  ['Berges du Muscle-up (demo)', 45.7578, 4.8415, ['bars', 'dips', 'rings'], ['lighting']],
-  ['Plage des Pompes (demo)', 43.2626, 5.3734, ['bars', 'dips'], ['parking', 'restrooms']],
+  ['Berges du Muscle-up (demo)', 45.7578, 4.8415, ['bars', 'dips', 'rings'], ['lighting'], 'Lyon'],
+  [
+    'Plage des Pompes (demo)',
+    43.2626,
+    5.3734,
+    ['bars', 'dips'],
+    ['parking', 'restrooms'],
+    'Marseille',
+  ],
 ];
 
 const GYMS: PlaceRow[] = [
@@ -76,17 +84,20 @@ const GYMS: PlaceRow[] = [
 ];
 
 export function seedPlaces(db: Database): Promise<DemoPlace[]> {
-  const rows = [...PARKS, ...GYMS].map(([name, lat, lon, equipment, amenities], index) => ({
-    type: index < PARKS.length ? ('park' as const) : ('gym' as const),
-    name,
-    lat,
-    lon,
-    address: 'Made-up address',
-    country: 'FR',
-    status: 'approved' as const,
-    equipmentMask: encodeEquipmentMask(equipment),
-    importedEquipmentMask: encodeEquipmentMask(equipment),
-    amenityMask: encodeAmenityMask(amenities),
-  }));
+  const rows = [...PARKS, ...GYMS].map(
+    ([name, lat, lon, equipment, amenities, town = 'Paris'], index) => ({
+      type: index < PARKS.length ? ('park' as const) : ('gym' as const),
+      name,
+      lat,
+      lon,
+      address: 'Made-up address',
+      town,
+      country: 'FR',
+      status: 'approved' as const,
+      equipmentMask: encodeEquipmentMask(equipment),
+      importedEquipmentMask: encodeEquipmentMask(equipment),
+      amenityMask: encodeAmenityMask(amenities),
+    }),
+  );
   return db.insertInto('places').values(rows).returning(['id', 'name', 'lat', 'lon']).execute();
 }

@@ -32,6 +32,8 @@ export interface MapViewProps {
   initialCamera: MapCamera;
   markers: MapMarker[];
   userPosition?: Coordinates | null;
+  /** The height covered at the bottom. The provider's logo and legal link stay above it. */
+  bottomInset?: number;
   /** Called when the map is first laid out, and after each move ends. */
   onViewportChange?(viewport: MapViewport): void;
   onPress?(position: Coordinates): void;

@@ -34,6 +34,19 @@ create function to_facets(
     | ((rating >= 4.5)::integer << 16)
     | (1 << 17);
 
+-- Lists the bits of a filter. Bit 17 is needed only when there is no other.
+create function list_facets(facets integer) returns integer[] language plpgsql immutable as $$
+declare
+  bits integer[];
+begin
+  for facet in 0..16 loop
+    if (facets >> facet) & 1 = 1 then
+      bits := bits || facet;
+    end if;
+  end loop;
+  return coalesce(bits, '{17}');
+end $$;
+
 alter table places
   add grid_x integer not null generated always as (to_grid_x(lon)) stored,
   add grid_y integer not null generated always as (to_grid_y(lat)) stored,
@@ -179,3 +192,16 @@ create function find_nearest_town(origin geography) returns setof towns language
   order by (to_geography(lat, lon) <-> origin) / cbrt(greatest(population, 500))
   limit 1
 $$;
+
+-- Imports -----------------------------------------------------------------------------------------
+
+-- The place that each imported feature became or joined. A later import adds no place for it.
+create table imported_features (
+  source text not null,
+  external_id text not null,
+  place_id uuid not null references places on delete cascade,
+  -- False when the place was already on the map.
+  has_created_place boolean not null,
+  primary key (source, external_id)
+);
+create index imported_features_place_id on imported_features (place_id);

@@ -27,7 +27,7 @@ export function PlacePickerSheet({ onSelect, onClose }: Props): ReactElement {
   const searchQuery = usePlaceSearch(text, center);
 
   const isSearching = isSearchable(text);
-  const places = isSearching ? searchQuery.data?.places : nearestQuery.data?.items;
+  const places = isSearching ? searchQuery.data?.places : nearestQuery.data;
 
   return (
     <Sheet title={t('map.picker.title')} onClose={onClose} isFullHeight>

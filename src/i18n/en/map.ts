@@ -43,7 +43,7 @@ export const map = {
     furtherAway: 'Further away',
   },
   credits: {
-    short: '© OpenStreetMap · Data ES',
+    short: '© OpenStreetMap',
     title: 'Map data',
     osm: { title: '© OpenStreetMap contributors', subtitle: 'Parks and gyms · ODbL' },
     dataEs: {

@@ -46,7 +46,7 @@ export const map: Translation<typeof english> = {
     furtherAway: 'Plus loin',
   },
   credits: {
-    short: '© OpenStreetMap · Data ES',
+    short: '© OpenStreetMap',
     title: 'Données de la carte',
     osm: { title: '© les contributeurs d’OpenStreetMap', subtitle: 'Parcs et salles · ODbL' },
     dataEs: {

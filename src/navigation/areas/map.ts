@@ -1,5 +1,6 @@
 import type { Equipment } from '@traction/core/equipment';
 import { MapScreen } from '../../screens/map/MapScreen';
+import { NearbyParksScreen } from '../../screens/map/NearbyParksScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type MapParams = {
@@ -9,4 +10,5 @@ export type MapParams = {
 
 export const mapScreens: ScreenRegistry<MapParams> = {
   Map: { component: MapScreen, linkPath: 'map', allowsGuest: true },
+  NearbyParks: { component: NearbyParksScreen },
 };

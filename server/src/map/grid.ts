@@ -1,0 +1,42 @@
+import type { BoundingBox } from '@traction/core/geo';
+import { projectCoordinates } from '@traction/core/mapGeometry';
+
+// Level L divides the map into 2^L by 2^L cells. These three values mirror 0004_map.sql.
+export const UNIT_LEVEL = 24;
+export const MIN_STORED_LEVEL = 2;
+export const MAX_STORED_LEVEL = 11;
+
+// Makes a cell 76 to 152 points wide on screen.
+const ZOOM_TO_LEVEL_OFFSET = 1.75;
+const MAX_CELL_COUNT = 200;
+
+function toCellIndex(position: number, level: number): number {
+  return Math.min(Math.floor(position * 2 ** level), 2 ** level - 1);
+}
+
+function getColumnRange(bounds: BoundingBox, level: number): { first: number; count: number } {
+  const first = toCellIndex(projectCoordinates({ lat: 0, lon: bounds.west }).x, level);
+  const last = toCellIndex(projectCoordinates({ lat: 0, lon: bounds.east }).x, level);
+  const unwrappedLast = bounds.west <= bounds.east ? last : last + 2 ** level;
+  return { first, count: Math.min(unwrappedLast - first + 1, 2 ** level) };
+}
+
+/** Lists the x of each column of cells that `bounds` overlaps, across the antimeridian if needed. */
+export function listColumns(bounds: BoundingBox, level: number): number[] {
+  const { first, count } = getColumnRange(bounds, level);
+  return Array.from({ length: count }, (_, offset) => (first + offset) % 2 ** level);
+}
+
+export function countCells(bounds: BoundingBox, level: number): number {
+  const firstRow = toCellIndex(projectCoordinates({ lat: bounds.north, lon: 0 }).y, level);
+  const lastRow = toCellIndex(projectCoordinates({ lat: bounds.south, lon: 0 }).y, level);
+  return getColumnRange(bounds, level).count * (lastRow - firstRow + 1);
+}
+
+/** The level that suits `zoom`, or a coarser one when `bounds` is too large for that zoom. */
+export function chooseClusterLevel(bounds: BoundingBox, zoom: number): number {
+  const zoomLevel = Math.floor(zoom + ZOOM_TO_LEVEL_OFFSET);
+  let level = Math.max(MIN_STORED_LEVEL, Math.min(zoomLevel, UNIT_LEVEL));
+  while (countCells(bounds, level) > MAX_CELL_COUNT) level--;
+  return level;
+}

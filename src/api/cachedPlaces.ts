@@ -1,0 +1,44 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { PlaceSummary } from '@traction/core/api/map';
+import { useAccount } from '../context/AccountContext';
+import {
+  applyCacheUpdate,
+  readCachedPlaces,
+  writeCachedPlaces,
+  type PlaceCacheUpdate,
+} from '../storage/placeCache';
+import type { Store } from '../storage/store';
+
+const NO_PLACES: PlaceSummary[] = [];
+
+function buildCacheQuery(store: Store) {
+  return queryOptions({
+    queryKey: ['cachedPlaces'],
+    queryFn: () => readCachedPlaces(store),
+    staleTime: 'static',
+    structuralSharing: false,
+    meta: { persistence: 'none' },
+  });
+}
+
+/** The places seen most recently, kept on the phone for offline use. */
+export function useCachedPlaces(): PlaceSummary[] {
+  return useQuery(buildCacheQuery(useAccount().store)).data ?? NO_PLACES;
+}
+
+export function useCachedPlace(placeId: string): PlaceSummary | undefined {
+  return useCachedPlaces().find(place => place.id === placeId);
+}
+
+export function useUpdatePlaceCache(): (update: PlaceCacheUpdate) => Promise<void> {
+  const { store } = useAccount();
+  const queryClient = useQueryClient();
+  return async update => {
+    const cacheQuery = buildCacheQuery(store);
+    const previousCount = (await queryClient.ensureQueryData(cacheQuery)).length;
+    const places = applyCacheUpdate(queryClient.getQueryData(cacheQuery.queryKey) ?? [], update);
+    if (update.places.length === 0 && places.length === previousCount) return;
+    queryClient.setQueryData(cacheQuery.queryKey, places);
+    await writeCachedPlaces(store, places);
+  };
+}

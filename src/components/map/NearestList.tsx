@@ -1,0 +1,108 @@
+import type { PlaceFilters, PlaceSummary } from '@traction/core/api/map';
+import type { Coordinates } from '@traction/core/geo';
+import { countFilters } from '@traction/core/placeFilters';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNearestPlaces } from '../../api/map';
+import { describeError } from '../../i18n/describeError';
+import { space } from '../../theme';
+import { Button } from '../Button';
+import { AddIcon } from '../icons/AddIcon';
+import { Column, Row } from '../Layout';
+import { List } from '../List';
+import { SectionLabel } from '../SectionLabel';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { PlaceRow } from './PlaceRow';
+
+interface Props {
+  origin: Coordinates;
+  filters: PlaceFilters;
+  isViewportEmpty: boolean;
+  onPlacePress(place: PlaceSummary): void;
+  onAddPlace(): void;
+  onClearFilters(): void;
+}
+
+/** The places nearest to `origin`, under the next step to take when the map shows none. */
+export function NearestList({
+  origin,
+  filters,
+  isViewportEmpty,
+  onPlacePress,
+  onAddPlace,
+  onClearFilters,
+}: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { data: places, error, refetch } = useNearestPlaces(origin, filters);
+
+  function renderNotice(): ReactElement | null {
+    if (!places && error) {
+      return (
+        <Notice title={t('common.errors.title')} message={describeError(error, i18n)}>
+          <Button
+            label={t('common.retry')}
+            variant="secondary"
+            onPress={() => refetch()}
+            isCompact
+          />
+        </Notice>
+      );
+    }
+    if (!isViewportEmpty && places?.length !== 0) return null;
+    return countFilters(filters) > 0 ? (
+      <Notice title={t('map.nearest.noMatchTitle')} message={t('map.nearest.noMatchMessage')}>
+        <Button
+          label={t('map.filters.clear')}
+          variant="secondary"
+          onPress={onClearFilters}
+          isCompact
+        />
+      </Notice>
+    ) : (
+      <Notice title={t('map.nearest.emptyTitle')} message={t('map.nearest.emptyMessage')}>
+        <Button label={t('map.addPlace')} icon={AddIcon} onPress={onAddPlace} isCompact />
+      </Notice>
+    );
+  }
+
+  const notice = renderNotice();
+  const header = notice && (
+    <Column $gap={space.x3}>
+      {notice}
+      {Boolean(places?.length) && <SectionLabel title={t('map.nearest.furtherAway')} />}
+    </Column>
+  );
+
+  return (
+    <List
+      data={places}
+      gap={space.x2}
+      initialNumToRender={4}
+      renderItem={({ item }) => <PlaceRow place={item} onPress={() => onPlacePress(item)} />}
+      ListHeaderComponent={header ?? undefined}
+      ListEmptyComponent={header ? undefined : <Skeleton heights={[70, 70, 70]} />}
+    />
+  );
+}
+
+interface NoticeProps {
+  title: string;
+  message: string;
+  children: ReactElement;
+}
+
+/** An empty or error state that is low enough for the collapsed panel. */
+function Notice({ title, message, children }: NoticeProps): ReactElement {
+  return (
+    <Column $gap={space.x2}>
+      <Column $gap={2}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="quiet">
+          {message}
+        </Text>
+      </Column>
+      <Row>{children}</Row>
+    </Column>
+  );
+}
