@@ -2,7 +2,7 @@ import type { Town } from '@traction/core/api/map';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import type { GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 import { feature } from 'topojson-client';
-import type { Topology } from 'topojson-specification';
+import type { GeometryCollection, Topology } from 'topojson-specification';
 import countriesUrl from 'world-atlas/countries-50m.json?url';
 import type { MapColors } from '../../../src/theme/mapColors';
 import { network } from '../standIns/network';
@@ -23,8 +23,12 @@ function unwrapRing(ring: Position[]): void {
 }
 
 async function fetchCountries(): Promise<FeatureCollection> {
-  const topology: Topology = await (await fetch(countriesUrl)).json();
-  const { features } = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+  const topology: Topology<{ countries: GeometryCollection }> = await (
+    await fetch(countriesUrl)
+  ).json();
+  const { features } = feature(topology, topology.objects.countries) as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
   for (const { geometry } of features) {
     const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
     rings.forEach(unwrapRing);

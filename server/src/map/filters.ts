@@ -16,6 +16,8 @@ export type FilterValues = [
 // A parameter inside `(select ...)` is opaque to the planner, which then keeps one generic plan
 // instead of planning every call.
 export const REQUIRED_FACETS_SQL = '(select to_facets($1, $2, $3, $4, $5, $6))';
+// `< 1` rather than `= 0`: the planner takes an equality to be rare, and would then sort the matches
+// of a nearest query instead of reading them in index order.
 export const MATCHES_FILTERS_SQL = `
   (${REQUIRED_FACETS_SQL} & ~facets) < 1 and rating_avg >= (select $6::float8)`;
 

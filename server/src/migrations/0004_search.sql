@@ -210,7 +210,7 @@ begin
           select * from places where status = 'approved' and origin is not null
           order by to_geography(lat, lon) <-> origin limit 150
         ) nearest
-        where search_words @@ query limit 20
+        where search_words @@ query limit 40
       )
       union all
       (

@@ -1,0 +1,67 @@
+import { mapRoutes } from '@traction/core/api/map';
+import { decodeAmenityMask } from '@traction/core/equipment';
+import { isWithinBounds } from '@traction/core/mapGeometry';
+import { matchesFilters, selectNearest } from '@traction/core/placeFilters';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { Pressable } from 'react-native';
+import { toRegion, toViewport } from '../../src/native/mapRegion';
+import { createTestDevice } from './renderApp';
+
+const MAP_SIZE = { width: 390, height: 600 };
+
+export function buildPlaceSummary(index, overrides = {}) {
+  return {
+    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+    type: 'park',
+    name: `Park ${index}`,
+    town: 'Paris',
+    lat: 48.8566 + index * 0.004,
+    lon: 2.3522,
+    equipment: [],
+    amenities: decodeAmenityMask(0),
+    ratingAvg: 0,
+    ratingCount: 0,
+    photoCount: 0,
+    isVerified: false,
+    status: 'approved',
+    ...overrides,
+  };
+}
+
+/** A test device whose API serves `places`, and whose map renders each marker as a button. */
+export function createMapDevice(places = []) {
+  const device = createTestDevice();
+  const map = { camera: null, setCamera: null };
+
+  device.services.MapView = function FakeMapView({
+    ref,
+    initialCamera,
+    markers,
+    onViewportChange,
+  }) {
+    const [camera, setCamera] = useState(initialCamera);
+    useImperativeHandle(ref, () => ({ moveCamera: setCamera }));
+    useEffect(() => {
+      Object.assign(map, { camera, setCamera });
+      onViewportChange?.(toViewport(toRegion(camera, MAP_SIZE), MAP_SIZE));
+    }, [camera, onViewportChange]);
+    return markers.map(({ key, label, onPress }) => (
+      <Pressable key={key} role="button" aria-label={label} onPress={onPress} />
+    ));
+  };
+
+  device.api.on(mapRoutes.getViewport, ({ query }) => {
+    const [west, south, east, north] = query.bbox;
+    const bounds = { west, south, east, north };
+    return {
+      places: places.filter(place => isWithinBounds(place, bounds) && matchesFilters(place, query)),
+      clusters: [],
+    };
+  });
+  device.api.on(mapRoutes.listNearest, ({ query }) => ({
+    items: selectNearest(places, query, query),
+    nextCursor: null,
+  }));
+
+  return { ...device, map };
+}
