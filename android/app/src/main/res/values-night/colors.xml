@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#8DC28A</color>
+</resources>
