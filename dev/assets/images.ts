@@ -3,7 +3,11 @@ import { BRAND_MARK } from '../../src/theme/brandMark';
 import { ACTION_COLORS, PALETTES } from '../../src/theme/palette';
 import { writeAsset } from './output';
 
-export const MARK_COLORS = { background: PALETTES.dark.page, bar: PALETTES.dark.text, athlete: ACTION_COLORS.green.dark };
+export const MARK_COLORS = {
+  background: PALETTES.dark.page,
+  bar: PALETTES.dark.text,
+  athlete: ACTION_COLORS.green.dark,
+};
 
 const IOS_CATALOG = 'ios/Traction/Images.xcassets';
 const LAUNCH_MARK_POINTS = 120;
@@ -14,7 +18,9 @@ const MARK_ELEMENTS =
 
 function buildSvg(sizePixels: number, viewBox: string, elements: string): Buffer {
   const size = `width="${sizePixels}" height="${sizePixels}"`;
-  return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${viewBox}">${elements}</svg>\n`);
+  return Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${viewBox}">${elements}</svg>\n`,
+  );
 }
 
 export function renderAppIcon(sizePixels: number, cornerRadiusPercent = 0): Sharp {

@@ -9,6 +9,8 @@ export interface PositionFix extends Coordinates {
 export interface PositionOptions {
   isHighAccuracy: boolean;
   maxAgeMs: number;
+  /** Lets the system ask to turn on location or precise location. Set it only after a tap. */
+  allowsPrompts?: boolean;
 }
 
 export interface Location {

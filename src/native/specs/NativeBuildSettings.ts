@@ -3,7 +3,7 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 /** A setting that the platform does not use, or that is unset, is an empty string. */
 export type BuildSettings = {
   apiUrl: string;
-  appleServicesId: string;
+  appleServiceId: string;
   googleIosClientId: string;
   googleWebClientId: string;
 };
