@@ -135,11 +135,13 @@ function read2Gis(link: Link): Candidates {
 
 function readOtherHost(link: Link): Candidates {
   // On a site that may not be a map, two whole numbers are more likely a price or a page range.
-  return readCommonFormats(link).filter(position => !Number.isInteger(position?.lat));
+  return readCommonFormats(link).filter(
+    position => !Number.isInteger(position?.lat) || !Number.isInteger(position?.lon),
+  );
 }
 
 const READERS: [hostPattern: RegExp, read: (link: Link) => Candidates][] = [
-  [/^$|(^|\.)apple\.com$/, readCommonFormats],
+  [/^$|(^|\.)(apple\.com|osmand\.net)$/, readCommonFormats],
   [/(^|\.)google\./, readGoogle],
   [/(^|\.)(openstreetmap|osm)\./, readOpenStreetMap],
   [/^(omaps\.app|ge0\.me|comaps\.at)$/, readOrganicMaps],

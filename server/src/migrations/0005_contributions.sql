@@ -185,9 +185,6 @@ create trigger places_apply_imported_equipment
 create function count_review(review reviews, delta integer) returns void language plpgsql as $$
 begin
   perform lock_place_tally(review.place_id);
-  update places
-  set rating_sum = rating_sum + delta * review.stars, rating_count = rating_count + delta
-  where id = review.place_id;
   update place_tallies set star_counts[review.stars] = star_counts[review.stars] + delta
   where place_id = review.place_id;
 end $$;
@@ -196,6 +193,12 @@ create function update_place_rating() returns trigger language plpgsql as $$
 begin
   if tg_op <> 'INSERT' then perform count_review(old, -1); end if;
   if tg_op <> 'DELETE' then perform count_review(new, 1); end if;
+  update places set (rating_sum, rating_count) = (
+    select sum(stars * review_count), sum(review_count)
+    from place_tallies, unnest(star_counts) with ordinality as counts (review_count, stars)
+    where place_id = places.id
+  )
+  where id in (old.place_id, new.place_id);
   return null;
 end $$;
 
@@ -242,3 +245,20 @@ end $$;
 create trigger check_ins_update_place
   after insert or delete or update of place_id on check_ins
   for each row execute function update_place_verification();
+
+-- Deleting an account updates these places. Locking them first, in id order, avoids deadlocks.
+create function lock_user_places() returns trigger language plpgsql as $$
+begin
+  perform from places
+  where id in (
+    select place_id from check_ins where user_id = old.id
+    union
+    select place_id from photos where user_id = old.id
+  )
+  order by id for no key update;
+  return old;
+end $$;
+
+create trigger users_lock_places
+  before delete on users
+  for each row execute function lock_user_places();

@@ -7,7 +7,7 @@ import type { DB } from '../database/schema';
 export type PlaceRow = Selectable<DB['places']>;
 
 /** Reads a place, or the place that it was merged into. */
-async function findPlace(
+export async function findPlace(
   db: Database,
   placeId: string,
   { shouldLock = false } = {},

@@ -1,0 +1,123 @@
+import type { Page, PageQuery } from '@traction/core/api/page';
+import type { PendingPlace, PlaceDecision } from '@traction/core/api/placeModeration';
+import { DUPLICATE_RADIUS_METERS } from '@traction/core/api/places';
+import type { Equipment } from '@traction/core/equipment';
+import type { Caller } from '../auth/caller';
+import type { Context } from '../context';
+import type { Database } from '../database/connection';
+import { runTransaction } from '../database/transaction';
+import { findPlacesWithin } from '../map/findPlacesWithin';
+import { mergePlace } from '../places/merge';
+import { selectPhotos, toPhoto, type PhotoRow } from '../places/photos';
+import { removePhoto } from '../places/removal';
+import type { PlaceRow } from '../places/visibility';
+import { upsertVote } from '../places/votes';
+import { awardXp } from '../progress/xp';
+import { assertCanDecide } from './decisions';
+import { createNotFoundError, publishDecision, toOutcome } from './outcome';
+import { approvePhoto } from './photoQueue';
+import { selectQueuePage } from './queuePage';
+
+export function selectPendingPlaces(db: Database, moderator: Caller) {
+  return db
+    .selectFrom('places')
+    .select(['id', 'id as placeId', 'createdBy as userId', 'address', 'mapLink', 'createdAt'])
+    .where('status', '=', 'pending')
+    .where('createdBy', 'is distinct from', moderator.userId);
+}
+
+/** A pending place has only the votes that its submitter ticked. */
+async function listSubmittedEquipment(db: Database, placeId: string): Promise<Equipment[]> {
+  const votes = await db
+    .selectFrom('equipmentVotes')
+    .select('equipment')
+    .where('placeId', '=', placeId)
+    .orderBy('equipment')
+    .execute();
+  return votes.map(vote => vote.equipment);
+}
+
+function listSubmittedPhotos(db: Database, placeId: string): Promise<PhotoRow[]> {
+  return selectPhotos(db, 'pending').where('placeId', '=', placeId).orderBy('id').execute();
+}
+
+export async function listPendingPlaces(
+  context: Context,
+  moderator: Caller,
+  pageQuery: PageQuery,
+): Promise<Page<PendingPlace>> {
+  const { db, settings } = context;
+  const page = await selectQueuePage(context, selectPendingPlaces(db, moderator), pageQuery);
+  const items: PendingPlace[] = [];
+  for (const item of page.items) {
+    const { place } = item;
+    const photos = await listSubmittedPhotos(db, place.id);
+    items.push({
+      ...item,
+      equipment: await listSubmittedEquipment(db, place.id),
+      photos: photos.map(photo => toPhoto(settings, moderator, photo)),
+      duplicates: await findPlacesWithin(db, place, DUPLICATE_RADIUS_METERS, { type: place.type }),
+    });
+  }
+  return { items, nextCursor: page.nextCursor };
+}
+
+async function approvePlace(
+  transaction: Database,
+  { userId }: Caller,
+  place: PlaceRow,
+  input: PlaceDecision,
+): Promise<void> {
+  const confirmedItems = input.equipment ?? (await listSubmittedEquipment(transaction, place.id));
+  for (const equipment of confirmedItems) {
+    await upsertVote(transaction, { placeId: place.id, userId, equipment, present: true });
+  }
+  for (const photo of await listSubmittedPhotos(transaction, place.id)) {
+    if (input.rejectedPhotoIds.includes(photo.id)) await removePhoto(transaction, photo.id);
+    else await approvePhoto(transaction, photo.id);
+  }
+  if (place.createdBy) await awardXp(transaction, place.createdBy, 'place', place.id);
+}
+
+async function rejectPlace(
+  transaction: Database,
+  place: PlaceRow,
+  { mergeIntoId }: PlaceDecision,
+): Promise<void> {
+  if (mergeIntoId) return mergePlace(transaction, place, mergeIntoId);
+  for (const photo of await listSubmittedPhotos(transaction, place.id)) {
+    await removePhoto(transaction, photo.id);
+  }
+}
+
+export function decidePlace(
+  { db }: Context,
+  moderator: Caller,
+  placeId: string,
+  input: PlaceDecision,
+): Promise<void> {
+  return runTransaction(db, async transaction => {
+    const place = await transaction
+      .selectFrom('places')
+      .selectAll()
+      .where('id', '=', placeId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(createNotFoundError);
+    const userId = place.createdBy;
+    assertCanDecide(moderator, { authorId: userId, isPending: place.status === 'pending' });
+
+    if (input.decision === 'approve') await approvePlace(transaction, moderator, place, input);
+    else await rejectPlace(transaction, place, input);
+    await transaction
+      .updateTable('places')
+      .set(toOutcome(input))
+      .where('id', '=', placeId)
+      .execute();
+    await publishDecision(
+      transaction,
+      moderator,
+      { subject: 'place', id: placeId, placeId, userId },
+      input,
+    );
+  });
+}
