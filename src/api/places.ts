@@ -3,6 +3,7 @@ import { favoriteRoutes } from '@traction/core/api/favorites';
 import { mapRoutes, type PlaceSummary } from '@traction/core/api/map';
 import { placeRoutes, type Place } from '@traction/core/api/places';
 import type { Equipment } from '@traction/core/equipment';
+import { useCachedPlace } from './cachedPlaces';
 import { buildQueryKey, useApiMutation, useApiQuery } from './hooks';
 
 /** The responses that a change to a place makes stale. */
@@ -67,7 +68,7 @@ export function updateCachedPlace(
 
 export function usePlace(placeId: string): PlaceQuery {
   const { data, error, refetch } = useApiQuery(placeRoutes.getPlace, { params: { id: placeId } });
-  const summary = undefined as PlaceSummary | undefined;
+  const summary = useCachedPlace(placeId);
   return { data: data ?? (summary && toPartialPlace(summary)), isPartial: !data, error, refetch };
 }
 

@@ -54,7 +54,7 @@ export function OriginalPlaceField({ place, value, onChange }: Props): ReactElem
         {t('places.correction.original')}
       </Text>
       <QueryView query={query} skeletonHeights={[70, 70]}>
-        {page => renderCandidates(page.items)}
+        {renderCandidates}
       </QueryView>
     </Column>
   );
