@@ -154,7 +154,7 @@ defineScreenshotTour('place-states', async ({ server, world, openPhone, capture,
   await capture(phone, 'offline');
 
   const guestPhone = await openPhone();
-  await guestPhone.tapButton(t('accounts.signIn.lookAround'));
+  await guestPhone.tapButton(t('accounts.signIn.guest'));
   await guestPhone.page.getByRole('tablist').waitFor();
   await guestPhone.openLink(`places/${world.homePark.id}`);
   await scrollToTop(guestPhone.getText(t('places.guestTitle')));

@@ -11,7 +11,7 @@ import {
   timeSchema,
 } from './fields';
 import { placeSummarySchema } from './map';
-import { createPageSchema, pageQuerySchema } from './page';
+import { createPageSchema } from './page';
 import { photoMediaIdsSchema, photoSchema } from './photos';
 import { noticeSchema, openReportSchema } from './reports';
 import { reviewSchema } from './reviews';

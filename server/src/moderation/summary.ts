@@ -2,6 +2,7 @@ import type { ModerationSummary } from '@traction/core/api/moderation';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
+import { countReportedTargets } from '../safety/reportQueue';
 import { selectPendingCorrections } from './correctionQueue';
 import { selectPendingPhotos } from './photoQueue';
 import { selectPendingPlaces } from './placeQueue';
@@ -12,26 +13,20 @@ function countRows(rowQuery: Expression<unknown>): RawBuilder<number> {
 }
 
 /** Like the queues, the counts leave out the moderator's own submissions. */
-export function getSummary({ db }: Context, moderator: Caller): Promise<ModerationSummary> {
+export async function getSummary({ db }: Context, moderator: Caller): Promise<ModerationSummary> {
   const pendingRecords = db
     .selectFrom('records')
     .select('id')
     .where('status', '=', 'pending')
     .where('userId', '<>', moderator.userId);
-  const reportedContent = db
-    .selectFrom('contentReports')
-    .select(['targetId', 'kind'])
-    .distinct()
-    .where('status', '=', 'open')
-    .where('authorId', 'is distinct from', moderator.userId);
-  return db
+  const counts = await db
     .selectNoFrom([
       countRows(pendingRecords).as('records'),
       countRows(selectPendingPlaces(db, moderator)).as('places'),
       countRows(selectPendingCorrections(db, moderator)).as('corrections'),
       countRows(selectPendingPhotos(db, moderator)).as('photos'),
       countRows(selectPendingReports(db, moderator)).as('reports'),
-      countRows(reportedContent).as('contentReports'),
     ])
     .executeTakeFirstOrThrow();
+  return { ...counts, contentReports: await countReportedTargets(db, moderator) };
 }
