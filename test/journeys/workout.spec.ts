@@ -14,7 +14,7 @@ async function startQuickWorkout(phone) {
 }
 
 async function enterLoad(phone, digits) {
-  await phone.tapButton('Load kg: 0');
+  await phone.tapButton('0 Load kg');
   for (const digit of digits) await phone.tapButton(digit);
   await phone.tapButton('OK');
 }
@@ -39,7 +39,7 @@ test('Acceptance 8: Session recovery', async ({ server, openPhone }) => {
   await expect(phone.getButton('Set 2: 7 reps')).toBeVisible();
 
   await phone.restartApp();
-  await phone.tapButton('Resume workout');
+  await phone.tapButton(/^Resume workout/);
 
   await expect(phone.getButton('Set 1: 8 reps')).toBeVisible();
   await expect(phone.getButton('Set 2: 7 reps')).toBeVisible();
@@ -58,7 +58,7 @@ test('Acceptance 9: Saved load', async ({ server, openPhone }) => {
   await startQuickWorkout(phone);
   await addExercise(phone, 'Dip');
 
-  await expect(phone.getButton('Load kg: +10')).toBeVisible();
+  await expect(phone.getButton('+10 Load kg')).toBeVisible();
 });
 
 test('a new phone gets back own exercises, plans and saved loads', async ({
@@ -92,7 +92,7 @@ test('a new phone gets back own exercises, plans and saved loads', async ({
   await newPhone.tapButton('Start');
 
   await expect(newPhone.getButton('Options for Towel pull-up')).toBeVisible();
-  await expect(newPhone.getButton('Load kg: +5')).toBeVisible();
+  await expect(newPhone.getButton('+5 Load kg')).toBeVisible();
 });
 
 test.describe('Train here, with the network off', () => {
@@ -128,7 +128,7 @@ test.describe('Train here, with the network off', () => {
   });
 
   test('undoes a swap', async () => {
-    await phone.tapButton('Back to Ring row');
+    await phone.tapButton('Undo: back to Ring row');
     await phone.tapButton('Start workout');
     await expect(phone.getButton('Options for Ring row')).toBeVisible();
   });
@@ -164,7 +164,7 @@ test.describe('circuits, with the network off', () => {
     await phone.page.clock.fastForward('02:15');
     await expect(phone.getButton('Set 2: 8 reps')).toBeVisible();
     await phone.restartApp();
-    await phone.tapButton('Resume workout');
+    await phone.tapButton(/^Resume workout/);
     await phone.page.clock.fastForward('03:00');
     await expect(phone.getButton('All sets done · Finish')).toBeVisible();
     await finishWorkout(phone);

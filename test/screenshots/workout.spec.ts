@@ -57,7 +57,7 @@ defineScreenshotTour('workout', async tour => {
     await createTrainedAthlete(server),
   );
   await phone
-    .getText(/53\sreps|55\sreps/)
+    .getText(/55\sreps/)
     .first()
     .waitFor();
   await captureScreen('tab');
@@ -69,7 +69,7 @@ defineScreenshotTour('workout', async tour => {
   await captureScreen('best');
   await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen('rest');
-  await phone.tapButton(/kg\s?: \+10$/);
+  await phone.tapButton(/^\+10 .+ kg$/);
   await captureScreen('keypad');
   for (const digit of '999') await phone.tapButton(digit);
   await tapLabel('workout.numbers.confirm');
@@ -95,7 +95,7 @@ defineScreenshotTour('workout', async tour => {
   await tapLabel('workout.hold.stop');
   await tapLabel('workout.live.minimize');
   await captureScreen('resume-offline');
-  await tapLabel('workout.resume.label');
+  await phone.getText(t('workout.resume.label')).click();
   await tapLabel('workout.live.finish');
   await captureScreen('finish');
   await tapLabel('common.close');
@@ -168,7 +168,7 @@ defineScreenshotTour('start', async tour => {
   await tapLabel('workout.circuit.stop');
   await tapLabel('workout.live.minimize');
   await phone.openLink(`places/${world.homePark.id}`);
-  await phone.tapButton(/^(Train here|.+entraîner ici)/);
+  await phone.tapButton(new RegExp(`^${t('places.trainHere')}`));
   await captureScreen('train-here');
   await phone.getText(t('workout.trainHere.missing.rings')).scrollIntoViewIfNeeded();
   await captureScreen('train-here-swap');

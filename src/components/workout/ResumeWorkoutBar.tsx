@@ -1,4 +1,4 @@
-import { countSets, type RestTimer } from '@traction/core/workout/liveWorkout';
+import type { RestTimer } from '@traction/core/workout/liveWorkout';
 import { getRemainingSec } from '@traction/core/workout/timers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,13 +38,10 @@ export function ResumeWorkoutBar(): ReactElement | null {
   if (!workout) return null;
 
   return (
-    <Container
-      aria-label={t('workout.resume.label')}
-      onPress={() => navigation.navigate('LiveWorkout')}
-    >
+    <Container onPress={() => navigation.navigate('LiveWorkout')}>
       <LiveDot />
       <Text {...TEXT_PROPS} fill>
-        {workout.title || t('workout.untitled')} · {t('common.sets', { count: countSets(workout) })}
+        {t('workout.resume.label')}
       </Text>
       {workout.timer?.kind === 'rest' ? (
         <RemainingRest timer={workout.timer} />

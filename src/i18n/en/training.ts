@@ -40,7 +40,6 @@ export const training = {
   exercise: {
     unknown: 'Unknown exercise',
     missingMessage: 'This exercise is not on this phone yet. It arrives with the next sync.',
-    cues: 'Cues',
     difficulty: 'difficulty {{level}}/{{max}}',
     bestSet: 'Best set',
     savedLoad: 'Saved load',
@@ -72,7 +71,6 @@ export const training = {
     title: 'Plans',
     newPlan: 'New plan',
     saveAsPlan: 'Save as a plan',
-    level: 'Level',
     perWeek_one: '{{count}} day a week',
     perWeek_other: '{{count}} days a week',
     day: 'Day {{number}}',

@@ -44,7 +44,6 @@ export const training: Translation<typeof english> = {
     unknown: 'Exercice inconnu',
     missingMessage:
       'Cet exercice n’est pas encore sur ce téléphone. Il arrive à la prochaine synchro.',
-    cues: 'Consignes',
     difficulty: 'difficulté {{level}}/{{max}}',
     bestSet: 'Meilleure série',
     savedLoad: 'Lest enregistré',
@@ -76,7 +75,6 @@ export const training: Translation<typeof english> = {
     title: 'Programmes',
     newPlan: 'Nouveau programme',
     saveAsPlan: 'En faire un programme',
-    level: 'Niveau',
     perWeek_one: '{{count}} jour par semaine',
     perWeek_other: '{{count}} jours par semaine',
     day: 'Jour {{number}}',

@@ -5,6 +5,7 @@ import { ExerciseScreen } from '../../screens/workout/ExerciseScreen';
 import { LiveWorkoutScreen } from '../../screens/workout/LiveWorkoutScreen';
 import { PlanEditorScreen } from '../../screens/workout/PlanEditorScreen';
 import { PlanScreen } from '../../screens/workout/PlanScreen';
+import { TrainHereScreen } from '../../screens/workout/TrainHereScreen';
 import { WorkoutScreen } from '../../screens/workout/WorkoutScreen';
 import { WorkoutSummaryScreen } from '../../screens/workout/WorkoutSummaryScreen';
 import type { ScreenRegistry } from '../screenRegistry';
@@ -28,6 +29,7 @@ export const workoutScreens: ScreenRegistry<WorkoutParams> = {
   LiveWorkout: { component: LiveWorkoutScreen, hidesTabBar: true },
   WorkoutSummary: { component: WorkoutSummaryScreen, hidesTabBar: true },
   Circuit: { component: CircuitScreen, hidesTabBar: true },
+  TrainHere: { component: TrainHereScreen, hidesTabBar: true },
   Catalog: { component: CatalogScreen },
   Exercise: { component: ExerciseScreen },
   Plan: { component: PlanScreen },

@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Glow } from '../../components/Glow';
 import { Page } from '../../components/Layout';
 import { ExercisePickerSheet } from '../../components/workout/ExercisePickerSheet';
 import { CircuitCountdown } from '../../components/workout/live/CircuitCountdown';
@@ -69,6 +70,7 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
 
   return (
     <Page style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <Glow />
       <LiveHeader
         workout={workout}
         onMinimize={navigation.goBack}

@@ -11,20 +11,21 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { PlanSection } from '../../components/workout/home/PlanSection';
 import { StartSection } from '../../components/workout/home/StartSection';
+import { useHistoryPull } from '../../context/HistoryContext';
 import { useTraining } from '../../context/TrainingContext';
-import { useFormatters } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/types';
 
 /** The Workout tab. */
 export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { refetch } = useHistoryPull();
   const { exercises } = useTraining();
 
   return (
     <ScrollScreen
-      eyebrow={formatDate(Date.now(), 'weekdayDate')}
+      eyebrow={t('workout.home.eyebrow')}
       title={t('common.tabs.workout')}
+      onRefresh={refetch}
       actions={
         <IconButton
           icon={CalendarIcon}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHistory } from '../../../context/HistoryContext';
+import { useHistory, useHistoryPull } from '../../../context/HistoryContext';
 import { useTraining } from '../../../context/TrainingContext';
 import { useStartWorkout } from '../../../context/useStartWorkout';
 import { useLiveWorkout } from '../../../context/WorkoutContext';
@@ -10,6 +10,7 @@ import { Button } from '../../Button';
 import { BoltIcon } from '../../icons/BoltIcon';
 import { StopwatchIcon } from '../../icons/StopwatchIcon';
 import { Column, Row } from '../../Layout';
+import { Skeleton } from '../../Skeleton';
 import { Text } from '../../Text';
 import { LiveWorkoutCard } from './LiveWorkoutCard';
 import { UpNextCard } from './UpNextCard';
@@ -21,12 +22,14 @@ export function StartSection(): ReactElement {
   const { activePlan } = useTraining();
   const { startQuickWorkout } = useStartWorkout();
   const hasHistory = useHistory().digest.recentSessions.length > 0;
+  const { isRestoring } = useHistoryPull();
   const workout = useLiveWorkout();
   if (workout) return <LiveWorkoutCard workout={workout} />;
 
   return (
     <>
-      {!hasHistory && (
+      {!hasHistory && isRestoring && <Skeleton heights={[44]} />}
+      {!hasHistory && !isRestoring && (
         <Column $gap={2}>
           <Text role="heading" variant="subheading">
             {t('workout.home.firstTitle')}

@@ -44,12 +44,12 @@ export function RestCountdown({ timer: { startsAtMs, endsAtMs } }: Props): React
         </Column>
         <TimerButton
           text={`−${stepText}`}
-          aria-label={t('workout.rest.shorten', { count: REST_STEP_SEC })}
+          aria-label={`${label} −${stepText}`}
           onPress={() => updateWorkout(workout => adjustRest(workout, -REST_STEP_SEC, Date.now()))}
         />
         <TimerButton
           text={`+${stepText}`}
-          aria-label={t('workout.rest.extend', { count: REST_STEP_SEC })}
+          aria-label={`${label} +${stepText}`}
           onPress={() => updateWorkout(workout => adjustRest(workout, REST_STEP_SEC, Date.now()))}
         />
         <TimerButton

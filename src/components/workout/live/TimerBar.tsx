@@ -1,13 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated } from 'react-native';
 import styled from 'styled-components/native';
 import { applyAlpha, radius, space, type ColorName } from '../../../theme';
-import { Column } from '../../Layout';
+import { useReducedMotion } from '../../../utils/useReducedMotion';
 import { ProgressBar } from '../../ProgressBar';
 import { Text } from '../../Text';
 import { Touchable, type TouchableProps } from '../../Touchable';
 
 /** Text in a timer bar scales less, because the bar is fixed above the exercises. */
 export const TIMER_BAR_FONT_SCALE = 1.3;
+
+const ENTRANCE_DURATION_MS = 220;
 
 interface Props {
   label: string;
@@ -18,8 +21,19 @@ interface Props {
 
 /** The tinted strip under the live header, with a thin progress line. */
 export function TimerBar({ label, color, remainingFraction, children }: Props): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [entrance] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  useEffect(() => {
+    Animated.timing(entrance, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [entrance]);
+  const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [-space.x3, 0] });
+
   return (
-    <Container $color={color} $gap={space.x2}>
+    <Container $color={color} style={{ opacity: entrance, transform: [{ translateY }] }}>
       {children}
       <ProgressBar label={label} color={color} fraction={remainingFraction} height={3} />
     </Container>
@@ -46,7 +60,8 @@ export function TimerButton({ text, isPrimary = false, ...props }: TimerButtonPr
   );
 }
 
-const Container = styled(Column)<{ $color: ColorName }>`
+const Container = styled(Animated.View)<{ $color: ColorName }>`
+  gap: ${space.x2}px;
   padding: ${space.x2}px ${space.x4}px;
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme, $color }) => applyAlpha(theme.colors[$color], 0.25)};

@@ -56,10 +56,7 @@ export function Stepper({
       >
         <SubtractIcon size={20} />
       </StepButton>
-      <ValueButton
-        aria-label={t('workout.numbers.edit', { label: caption, value: valueText })}
-        onPress={() => setIsKeypadOpen(true)}
-      >
+      <ValueButton onPress={() => setIsKeypadOpen(true)}>
         <Text variant="heading" tabular maxFontSizeMultiplier={1.5}>
           {valueText}
         </Text>

@@ -32,13 +32,13 @@ function findButton(name) {
 
 describe('typing a load', () => {
   it.each([
-    ['en', '12,5', 'Load kg: +12.5'],
-    ['en', '12.5', 'Load kg: +12.5'],
-    ['fr', '12,5', 'Lest kg : +12,5'],
-    ['fr', '12.5', 'Lest kg : +12,5'],
+    ['en', '12,5', '+12.5 Load kg'],
+    ['en', '12.5', '+12.5 Load kg'],
+    ['fr', '12,5', '+12,5 Lest kg'],
+    ['fr', '12.5', '+12,5 Lest kg'],
   ])('in %s reads "%s" as 12.5', async (locale, text, expectedLabel) => {
     await renderDips({}, { user: buildUser({ locale }) });
-    await pressButton(/kg\s?: 0$/);
+    await pressButton(/^0 .+ kg$/);
     await fireEvent.changeText(screen.getByLabelText(/^Kilogram/), text);
     await pressButton('OK');
     expect(await findButton(expectedLabel)).toBeOnTheScreen();
@@ -47,18 +47,18 @@ describe('typing a load', () => {
   it('keeps 1, 2, 0 as 120 while the workout is saved between two keys', async () => {
     await renderDips();
     await pressButton('Log set 1');
-    await pressButton('Load kg: 0');
+    await pressButton('0 Load kg');
     await pressKeys('1');
     // The end of the rest writes the workout and re-renders the screen.
     await advanceTime(90_000);
     await pressKeys('20');
     await pressButton('OK');
-    expect(await findButton('Load kg: +120')).toBeOnTheScreen();
+    expect(await findButton('+120 Load kg')).toBeOnTheScreen();
   });
 
   it('reads a load in pounds back unchanged', async () => {
     await renderDips({}, { user: buildUser({ weightUnit: 'lb' }) });
-    await pressButton('Load lb: 0');
+    await pressButton('0 Load lb');
     await pressKeys('45');
     await pressButton('OK');
     await pressButton('Log set 1');
@@ -67,16 +67,16 @@ describe('typing a load', () => {
 
   it('logs assistance as a negative load', async () => {
     await renderDips();
-    await pressButton('Load kg: 0');
+    await pressButton('0 Load kg');
     await fireEvent.press(screen.getByRole('radio', { name: 'Assistance' }));
     await pressKeys('20');
     await pressButton('OK');
-    expect(await findButton('Assist kg: −20')).toBeOnTheScreen();
+    expect(await findButton('−20 Assist kg')).toBeOnTheScreen();
   });
 
   it('explains the limit of an absurd number', async () => {
     await renderDips();
-    await pressButton('Load kg: 0');
+    await pressButton('0 Load kg');
     await pressKeys('9999');
     await pressButton('OK');
     expect(screen.getByText('Enter a number from 0 to 500.')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('sets', () => {
     const sets = [30, 20, 10].map(loadKg => buildSet({ exerciseId: 'dip', loadKg }));
     await renderDips({}, { sessions: [buildSession({ sets })] });
     await pressButton('Reuse 8 × +20 kg');
-    expect(await findButton('Load kg: +20')).toBeOnTheScreen();
+    expect(await findButton('+20 Load kg')).toBeOnTheScreen();
   });
 
   it('restores a deleted set to its position on Undo', async () => {

@@ -30,7 +30,7 @@ describe('guided start', () => {
     );
     await renderWorkoutScreen('Plan', { params, sessions });
     await pressButton('Start Foundations');
-    expect(await screen.findByRole('button', { name: 'Reps: 7' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '7 Reps' })).toBeOnTheScreen();
   });
 
   it('opens the live workout instead of starting a second one', async () => {

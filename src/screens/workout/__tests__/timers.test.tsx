@@ -82,7 +82,7 @@ describe('rest timer', () => {
   it('moves the notification when extended', async () => {
     const { services } = await startRest();
     const expectedFireAtMs = Date.now() + 105_000;
-    await pressButton('Extend the rest by 15 seconds');
+    await pressButton('Rest +15 s');
     await advanceTime(0);
     expect(services.localNotifications.schedule.mock.lastCall).toMatchObject([
       { fireAtMs: expectedFireAtMs },
