@@ -46,7 +46,8 @@ function usePushMessages(): void {
         const action = link
           ? { label: i18n.t('notifications.open'), onPress: () => openLink(link) }
           : undefined;
-        showToast({ message: `${title}\n${body}`, tone: 'info', action });
+        const [firstBodyLine] = body.split('\n');
+        showToast({ message: `${title}\n${firstBodyLine}`, tone: 'info', action });
       }),
     [push, queryClient, showToast, i18n],
   );

@@ -40,9 +40,10 @@ export function describeEventNotice(
   { event, placeName }: Notice,
 ): NoticeContent {
   if (!event) return { title: TITLES[change], body: DELETED_EVENT_BODY, link: INBOX_LINK };
+  const details = joinTexts([formatStart(event), placeName]);
   return {
     title: TITLES[change],
-    body: joinTexts([event.title, formatStart(event), placeName]),
+    body: { en: `${event.title}\n${details.en}`, fr: `${event.title}\n${details.fr}` },
     link: buildAppLink('events', eventId),
   };
 }

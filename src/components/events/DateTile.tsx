@@ -16,7 +16,7 @@ export function DateTile({ event, color }: Props): ReactElement {
   const { formatDate } = useFormatters();
   const { startsAt, utcOffsetMin } = event;
   return (
-    <Tile aria-hidden>
+    <Tile>
       <MonthBand $color={color}>
         <Text variant="micro" color="onAction" allowFontScaling={false}>
           {formatDate(startsAt, 'shortMonth', utcOffsetMin).toUpperCase()}

@@ -32,7 +32,7 @@ export function EventCard({ event, showsPlace = true }: Props): ReactElement {
   const navigation = useStackNavigation();
   const { formatDistance, formatPlaceName } = useFormatters();
   const { position } = usePosition();
-  const { relativeDay, fullDate, time } = useEventTime(event);
+  const { relativeDay, time } = useEventTime(event);
   const { joinEvent, isPending } = useAttendance(event.id);
   const state = getEventState(event, useUser().id);
 
@@ -40,10 +40,7 @@ export function EventCard({ event, showsPlace = true }: Props): ReactElement {
   const placeText = [distance, formatPlaceName(event.place)].filter(Boolean).join(' · ');
   return (
     <Card padding={0} gap={0}>
-      <Summary
-        aria-label={[event.title, fullDate, time, placeText].join(', ')}
-        onPress={() => navigation.push('Event', { eventId: event.id })}
-      >
+      <Summary onPress={() => navigation.push('Event', { eventId: event.id })}>
         <DateTile event={event} color={EVENT_STATE_COLORS[state]} />
         <Column $fill $gap={2}>
           <Text variant="captionStrong" color="quiet">
@@ -60,8 +57,8 @@ export function EventCard({ event, showsPlace = true }: Props): ReactElement {
         </Column>
       </Summary>
       <Divider />
-      <Footer $gap={space.x2} $justify="space-between" $wrap>
-        <Seats $gap={space.x2}>
+      <Footer $gap={space.x2}>
+        <Seats $fill $wrap>
           <AttendeeAvatars attendees={event.attendees} />
           <Text variant="caption" color="quiet" tabular>
             {state === 'open'
@@ -94,10 +91,9 @@ const Summary = styled(Touchable)`
 
 const Footer = styled(Row)`
   min-height: ${MIN_TARGET_SIZE + 2 * space.x2}px;
-  align-content: center;
   padding: ${space.x2}px ${space.x4}px;
 `;
 
 const Seats = styled(Row)`
-  max-width: 100%;
+  column-gap: ${space.x2}px;
 `;

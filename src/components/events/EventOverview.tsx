@@ -42,7 +42,9 @@ export function EventOverview({ event, state }: Props): ReactElement {
         </Text>
       </Column>
       <Row $gap={space.x4}>
-        <DateTile event={event} color={color} />
+        <Column aria-hidden>
+          <DateTile event={event} color={color} />
+        </Column>
         <Column $fill $gap={2}>
           <Text variant="heading">{time}</Text>
           <Text color="quiet">{fullDate}</Text>

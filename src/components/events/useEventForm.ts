@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import { useEventMutation } from '../../api/events';
 import { useToast } from '../../context/ToastContext';
+import { describeError } from '../../i18n/describeError';
 import { useValidatedForm } from '../../i18n/useValidatedForm';
 import { createId } from '../../utils/createId';
 
@@ -51,24 +52,18 @@ function buildDefaultValues({ event, placeId = '' }: EventFormOptions): EventFie
 }
 
 export function useEventForm(options: EventFormOptions): EventFormState {
-  const { t } = useTranslation();
-  const { showToast, showError } = useToast();
+  const { i18n } = useTranslation();
+  const { showError } = useToast();
   const form = useValidatedForm(eventFieldsSchema, buildDefaultValues(options));
   // A retry sends the same id, so a lost response cannot create a second event.
   const [newEventId] = useState(() => createId());
   const creation = useEventMutation(eventRoutes.createEvent, { onError: showSaveError });
   const update = useEventMutation(eventRoutes.updateEvent, { onError: showSaveError });
 
-  // A field can be scrolled out of view, so its error also shows a toast.
-  function showValidationError(): void {
-    showToast({ message: t('events.form.invalid'), tone: 'error' });
-  }
-
   function showSaveError(error: Error): void {
-    showError(error);
-    if (!(error instanceof ApiError)) return;
-    const field = FIELD_BY_REFUSAL_CODE[error.code];
-    if (field) form.setError(field, { message: error.userMessage });
+    const field = error instanceof ApiError ? FIELD_BY_REFUSAL_CODE[error.code] : undefined;
+    if (field) form.setError(field, { message: describeError(error, i18n) });
+    else showError(error);
   }
 
   function saveEvent(fields: EventFields): void {
@@ -80,6 +75,6 @@ export function useEventForm(options: EventFormOptions): EventFormState {
     form,
     isSaving: creation.isPending || update.isPending,
     savedEvent: creation.data ?? update.data,
-    submitForm: () => void form.handleSubmit(saveEvent, showValidationError)(),
+    submitForm: () => void form.handleSubmit(saveEvent)(),
   };
 }

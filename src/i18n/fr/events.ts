@@ -55,7 +55,7 @@ export const events: Translation<typeof english> = {
   },
   seatAlert: {
     offer: 'Toutes les places sont prises. On peut te prévenir si l’une se libère.',
-    add: 'Me prévenir d’une place',
+    add: 'M’alerter si ça se libère',
     addShort: 'Me prévenir',
     added: 'On te prévient dès qu’une place se libère.',
     active: 'Ton alerte est activée. Si une place se libère, premier arrivé, premier servi.',

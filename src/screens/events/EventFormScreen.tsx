@@ -12,6 +12,7 @@ import { CapacityField, PlaceField, StartField } from '../../components/events/E
 import { useEventForm } from '../../components/events/useEventForm';
 import { ScrollScreen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/types';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -39,17 +40,26 @@ function EventForm({ event, initialPlace }: EventFormProps): ReactElement {
     else navigation.replace('Event', { eventId: savedEvent.id });
   }, [savedEvent, isEditing, navigation]);
 
+  // An invalid field can be scrolled out of view, so the footer also reports it.
+  const footer = (
+    <>
+      {Object.keys(formState.errors).length > 0 && (
+        <Text variant="caption" color="destructive" align="center">
+          {t('events.form.invalid')}
+        </Text>
+      )}
+      <Button
+        label={t(isEditing ? 'common.save' : 'events.form.publish')}
+        isLoading={isSaving}
+        onPress={submitForm}
+      />
+    </>
+  );
   return (
     <ScrollScreen
       title={t(isEditing ? 'events.edit' : 'events.form.newTitle')}
       gap={space.x5}
-      footer={
-        <Button
-          label={t(isEditing ? 'common.save' : 'events.form.publish')}
-          isLoading={isSaving}
-          onPress={submitForm}
-        />
-      }
+      footer={footer}
     >
       <FormTextField
         control={control}

@@ -86,6 +86,8 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
 
   return (
     <ScrollScreen
+      // Remounting resets the scroll offset, which brings the cancellation banner into view.
+      key={query.data?.status ?? 'scheduled'}
       title={t('events.title')}
       actions={query.data && <EventHeaderActions event={query.data} />}
       footer={query.data && renderFooter(query.data)}

@@ -36,7 +36,7 @@ test('an event notice gives the start in the time zone of the place', () => {
     { event, placeName: 'Bercy' },
   );
 
-  expect(body.fr).toMatch(/^Jam · sam\. 3 avr\..* 10:00 · Bercy$/);
+  expect(body.fr).toMatch(/^Jam\nsam\. 3 avr\..* 10:00 · Bercy$/);
 });
 
 test('a notice about a deleted event links to the inbox', () => {

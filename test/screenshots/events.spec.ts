@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { eventRoutes } from '@traction/core/api/events';
+import { notifyUser } from '../../server/src/notifications/notify';
+import { MONTREAL } from '../support/events';
+import { defineScreenshotTour } from '../support/screenshots';
+import { PARIS } from '../support/testServer';
+
+// The tour's database has no gazetteer, so every place is in UTC.
+const PHONE_OPTIONS = { timezoneId: 'UTC' };
+
+async function captureEventStates(phone, events, { capture, t }) {
+  const [openEvent, fullEvent, joinedEvent, ownEvent] = events;
+  await phone.openLink(`events/${openEvent.id}`);
+  await phone.getButton(t('events.join')).waitFor();
+  await capture(phone, 'open');
+
+  await phone.openLink(`events/${joinedEvent.id}`);
+  await phone.tapButton(t('events.leave.action'));
+  await capture(phone, 'leave');
+  await phone.tapButton(t('events.leave.keep'));
+
+  await phone.openLink(`events/${ownEvent.id}`);
+  await phone.tapButton(t('events.edit'));
+  await capture(phone, 'edit');
+  await phone.tapButton(t('common.back'));
+  await phone.getButton(t('events.cancel.action')).scrollIntoViewIfNeeded();
+  await capture(phone, 'organizer');
+  await phone.tapButton(t('events.cancel.action'));
+  await capture(phone, 'cancel');
+  await phone.tapButton(t('events.cancel.action'));
+  await phone.getText(t('events.cancel.notice')).waitFor();
+  await capture(phone, 'cancelled');
+
+  await phone.openLink(`events/${randomUUID()}`);
+  await phone.getText(t('events.unavailable.title')).waitFor();
+  await capture(phone, 'unavailable');
+
+  await phone.openLink(`events/${fullEvent.id}`);
+  await phone.getButton(t('events.seatAlert.add')).waitFor();
+  await capture(phone, 'full');
+}
+
+async function captureInbox(phone, [event], { server, world, capture, t }) {
+  const { athlete, homePark } = world;
+  const record = { recordId: randomUUID(), skillId: 'front-lever', value: 12, tier: 'Silver' };
+  const payloads = [
+    { kind: 'enforcement', subject: 'review', reason: 'Off topic' },
+    {
+      kind: 'contribution',
+      subject: 'photo',
+      outcome: 'approved',
+      placeId: homePark.id,
+      reason: null,
+    },
+    { kind: 'record', outcome: 'validated', ...record, reason: null },
+    { kind: 'event', change: 'reminder', eventId: event.id },
+  ];
+  await server.db.updateTable('notifications').set({ readAt: new Date().toISOString() }).execute();
+  for (const payload of payloads) await notifyUser(server.db, athlete.id, payload);
+
+  const toastButton = phone.getButton(t('notifications.open'));
+  await toastButton.waitFor();
+  await capture(phone, 'push-toast');
+  await phone.openLink('inbox');
+  await toastButton.waitFor({ state: 'hidden' });
+  await capture(phone, 'inbox');
+}
+
+async function captureEmptyStates(phone, { capture, t }) {
+  await phone.page.route('**/api/events?*', () => undefined);
+  await phone.openLink('feed?segment=events');
+  await capture(phone, 'list-loading');
+
+  await phone.page.route('**/api/events?*', route => route.abort());
+  await phone.restartApp();
+  await phone.openTab(t('common.tabs.feed'));
+  await phone.openLink('feed?segment=events');
+  await phone.getButton(t('common.retry')).waitFor();
+  await capture(phone, 'list-error');
+
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.tapButton(t('common.retry'));
+  await phone.getText(t('events.list.nearby.emptyMessage')).waitFor();
+  await capture(phone, 'list-empty');
+
+  await phone.tapButton(t('notifications.inbox.title'));
+  await phone.getText(t('notifications.inbox.emptyTitle')).waitFor();
+  await capture(phone, 'inbox-empty');
+  await phone.tapButton(t('common.back'));
+
+  await phone.tapButton(t('events.create'));
+  await capture(phone, 'form');
+  await phone.tapButton(t('events.form.publish'));
+  await capture(phone, 'form-errors');
+}
+
+defineScreenshotTour('events', async tour => {
+  const { server, world, openPhone, capture, t } = tour;
+  const { items: events } = await world.athlete.call(eventRoutes.listNearbyEvents, {
+    query: PARIS,
+  });
+  const phone = await openPhone({ athlete: world.athlete, ...PHONE_OPTIONS });
+
+  await phone.openLink('feed?segment=events');
+  await phone.getText(events[0].title).waitFor();
+  await capture(phone, 'list');
+  await phone.setOffline(true);
+  await phone.page.getByRole('radio', { name: t('events.list.joined.label') }).click();
+  await capture(phone, 'list-joined-offline');
+  await phone.setOffline(false);
+
+  await captureEventStates(phone, events, tour);
+  await captureInbox(phone, events, tour);
+
+  const athlete = await server.createAthlete();
+  await captureEmptyStates(
+    await openPhone({ athlete, controls: { position: MONTREAL }, ...PHONE_OPTIONS }),
+    tour,
+  );
+});
