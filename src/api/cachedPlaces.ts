@@ -9,8 +9,6 @@ import {
 } from '../storage/placeCache';
 import type { Store } from '../storage/store';
 
-const NO_PLACES: PlaceSummary[] = [];
-
 function buildCacheQuery(store: Store) {
   return queryOptions({
     queryKey: ['cachedPlaces'],
@@ -21,13 +19,13 @@ function buildCacheQuery(store: Store) {
   });
 }
 
-/** The places seen most recently, kept on the phone for offline use. */
-export function useCachedPlaces(): PlaceSummary[] {
-  return useQuery(buildCacheQuery(useAccount().store)).data ?? NO_PLACES;
+/** The places seen most recently, kept on the phone for offline use. Undefined until read. */
+export function useCachedPlaces(): PlaceSummary[] | undefined {
+  return useQuery(buildCacheQuery(useAccount().store)).data;
 }
 
 export function useCachedPlace(placeId: string): PlaceSummary | undefined {
-  return useCachedPlaces().find(place => place.id === placeId);
+  return useCachedPlaces()?.find(place => place.id === placeId);
 }
 
 export function useUpdatePlaceCache(): (update: PlaceCacheUpdate) => Promise<void> {

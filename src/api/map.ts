@@ -84,7 +84,7 @@ export function useMapContent(
   );
   const places = result.data
     ? result.data.places.filter(place => matchesFilters(place, filters))
-    : cachedPlaces.filter(isRequested);
+    : (cachedPlaces ?? []).filter(isRequested);
   return { ...result, data: { places, clusters: result.data?.clusters ?? [] } };
 }
 
@@ -99,6 +99,7 @@ export function useNearestPlaces(
     ({ items }) => ({ places: items }),
   );
   if (result.isCurrent) return { ...result, data: result.data?.items };
+  if (!cachedPlaces) return { ...result, data: undefined, error: null };
   const places = selectNearest(cachedPlaces, origin, filters);
   return { ...result, data: places.length > 0 ? places : undefined };
 }
@@ -120,7 +121,7 @@ export function usePlaceSearch(
     isSearchable(debouncedText),
   );
   if (result.data || !result.error) return result;
-  const places = selectByName(cachedPlaces, debouncedText);
+  const places = selectByName(cachedPlaces ?? [], debouncedText);
   return { ...result, data: places.length > 0 ? { places, towns: [] } : undefined };
 }
 

@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useApiQuery } from '../api/hooks';
+import type { PositionOptions } from '../services/location';
 import type { PermissionStatus } from '../services/permission';
 import { createRequiredContext } from '../utils/requiredContext';
 import { useServices } from './ServicesContext';
@@ -45,10 +46,10 @@ export function PositionProvider({ children }: { children: ReactNode }): ReactEl
   const [hasDeviceAnswered, setHasDeviceAnswered] = useState(false);
 
   const readPosition = useCallback(
-    async (status: PermissionStatus) => {
+    async (status: PermissionStatus, options: PositionOptions) => {
       setPermission(status);
       const isGranted = status === 'granted';
-      const fix = isGranted ? await location.getPosition(POSITION_OPTIONS) : null;
+      const fix = isGranted ? await location.getPosition(options) : null;
       const coordinates = fix && { lat: fix.lat, lon: fix.lon };
       // After a timeout, the previous fix is still the best estimate.
       if (coordinates || !isGranted) setPosition(coordinates);
@@ -58,11 +59,15 @@ export function PositionProvider({ children }: { children: ReactNode }): ReactEl
     [location],
   );
   const locate = useCallback(
-    () => location.requestPermission().then(readPosition),
+    async () =>
+      readPosition(await location.requestPermission(), {
+        ...POSITION_OPTIONS,
+        allowsPrompts: true,
+      }),
     [location, readPosition],
   );
   const refreshPosition = useCallback(
-    () => location.getPermission().then(readPosition),
+    async () => readPosition(await location.getPermission(), POSITION_OPTIONS),
     [location, readPosition],
   );
 

@@ -8,11 +8,11 @@ export type MapColors = Record<
 /** The base map is quieter than the interface, so that pins stand out. */
 export const MAP_COLORS: Record<ColorScheme, MapColors> = {
   dark: {
-    land: '#24282D',
-    water: '#15232F',
-    park: '#24352B',
-    street: '#30353C',
-    mainRoad: '#3C424A',
+    land: '#292E34',
+    water: '#172634',
+    park: '#293F31',
+    street: '#353B42',
+    mainRoad: '#424851',
     border: '#4C535C',
     label: '#A9AEB5',
     userDot: '#5B9BF0',

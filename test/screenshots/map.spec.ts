@@ -12,7 +12,9 @@ function insertParksAcrossFrance(db) {
     insert into places (type, name, town, lat, lon, equipment_mask, status)
     select 'park', '', name, lat + sin(n) / 30, lon + cos(n * 3) / 20, (id + n) % 64, 'approved'
     from towns, generate_series(1, population / 25000) n
-    where country = 'FR' and subdivision <> '75' and not is_district`.execute(db);
+    where country = 'FR' and subdivision not in ('75', '92', '93', '94') and not is_district`.execute(
+    db,
+  );
 }
 
 defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => {
@@ -29,7 +31,13 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
 
   async function captureMap(mapPhone, name) {
     await mapPhone.page.waitForTimeout(MAP_DRAW_DELAY_MS);
+    await mapPhone.page.locator('[data-drawn]').waitFor();
     await capture(mapPhone, name);
+  }
+
+  async function openNearbyParks() {
+    await phone.openLink('skills/muscle-up');
+    await phone.tapButton(t('arena.skill.nearbyParks'));
   }
 
   await captureMap(phone, 'home');
@@ -60,8 +68,13 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
   await capture(phone, 'search');
   await phone.tapButton(t('common.back'));
 
+  await openNearbyParks();
+  await phone.getText(world.homePark.name).waitFor();
+  await capture(phone, 'nearby-parks');
+
   await phone.setOffline(true);
   await phone.restartApp();
+  await phone.getText(world.homePark.name).waitFor();
   await captureMap(phone, 'offline');
   await phone.setOffline(false);
 
@@ -77,6 +90,9 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
   await phone.restartApp();
   await phone.getText(t('map.nearest.emptyTitle')).waitFor();
   await captureMap(phone, 'empty');
+  await openNearbyParks();
+  await phone.getText(t('map.nearbyParks.emptyTitle')).waitFor();
+  await capture(phone, 'nearby-parks-empty');
 
   const deniedPhone = await openPhone({
     athlete: world.otherAthletes[0],

@@ -6,9 +6,10 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import countriesUrl from 'world-atlas/countries-50m.json?url';
 import type { MapColors } from '../../../src/theme/mapColors';
 import { network } from '../standIns/network';
-import { buildBaseStyle, MAX_COUNTRIES_ZOOM } from './baseStyle';
+import { buildBaseStyle, GRID_IMAGE_ID, MAX_COUNTRIES_ZOOM } from './baseStyle';
 
 const ANTARCTICA_ID = '010';
+const GRID_SPACING = 16;
 
 let countriesPromise: Promise<FeatureCollection> | undefined;
 
@@ -50,6 +51,15 @@ async function fetchTowns(map: LibreMap): Promise<FeatureCollection> {
   };
 }
 
+/** A tile of dots, which shows that the map moves where it has nothing else to draw. */
+function createGridImage(color: string): ImageData {
+  const context = new OffscreenCanvas(GRID_SPACING, GRID_SPACING).getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  context.fillStyle = color;
+  context.fillRect(7, 7, 1.5, 1.5);
+  return context.getImageData(0, 0, GRID_SPACING, GRID_SPACING);
+}
+
 /** Draws the offline base map, loading only what the view needs. Returns the cleanup function. */
 export function showBaseMap(map: LibreMap, colors: MapColors): () => void {
   let hasCountries = false;
@@ -69,7 +79,11 @@ export function showBaseMap(map: LibreMap, colors: MapColors): () => void {
 
   // Offline, the labels stay as they are, like the tiles of a real map.
   const loadLayers = () => void Promise.allSettled([loadCountries(), loadTowns()]);
-  const subscriptions = [map.on('style.load', loadLayers), map.on('moveend', loadLayers)];
+  const subscriptions = [
+    map.on('style.load', () => map.addImage(GRID_IMAGE_ID, createGridImage(colors.street))),
+    map.on('style.load', loadLayers),
+    map.on('moveend', loadLayers),
+  ];
   map.setStyle(buildBaseStyle(colors), { diff: false });
   return () => subscriptions.forEach(subscription => subscription.unsubscribe());
 }

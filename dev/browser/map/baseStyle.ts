@@ -10,6 +10,7 @@ import { PARIS_SKETCH, type SketchKind } from './parisSketch';
 
 /** Beyond this zoom the outlines are too coarse to tell land from sea, so everything is land. */
 export const MAX_COUNTRIES_ZOOM = 9;
+export const GRID_IMAGE_ID = 'grid';
 const MIN_SKETCH_ZOOM = 9.5;
 
 const EMPTY_SOURCE: SourceSpecification = {
@@ -77,6 +78,12 @@ export function buildBaseStyle(colors: MapColors): StyleSpecification {
         id: 'borders',
         type: 'line',
         paint: { 'line-color': colors.border, 'line-width': 0.7 },
+      },
+      {
+        id: 'grid',
+        type: 'background',
+        minzoom: MAX_COUNTRIES_ZOOM,
+        paint: { 'background-pattern': GRID_IMAGE_ID },
       },
       { ...selectSketch('park'), type: 'fill', paint: { 'fill-color': colors.park } },
       buildLineLayer('river', colors.water, 21),

@@ -54,6 +54,9 @@ function createMap(container: HTMLElement, camera: MapCamera): LibreMap {
   map.addControl(new ScaleControl());
   // As on a phone, the list of nearest places is the way to use the map without touching it.
   map.getCanvas().tabIndex = -1;
+  // Screenshots wait for this attribute.
+  map.on('render', () => container.removeAttribute('data-drawn'));
+  map.on('idle', () => container.setAttribute('data-drawn', ''));
   return map;
 }
 

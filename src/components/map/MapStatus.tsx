@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled, { css } from 'styled-components/native';
 import { useIsOnline } from '../../api/queryClient';
 import { radius, space } from '../../theme';
+import { OfflineIcon } from '../icons/OfflineIcon';
 import { WarningIcon } from '../icons/WarningIcon';
-import { OfflineNotice } from '../OfflineNotice';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -16,7 +16,16 @@ interface Props {
 /** Says why the pins may be out of date. */
 export function MapStatus({ hasFailed, onRetry }: Props): ReactElement | null {
   const { t } = useTranslation();
-  if (!useIsOnline()) return <OfflineNotice />;
+  if (!useIsOnline()) {
+    return (
+      <OfflineBar role="status">
+        <OfflineIcon size={18} color="data" />
+        <Text variant="caption" maxFontSizeMultiplier={1.3} fill>
+          {t('common.offline.banner')}
+        </Text>
+      </OfflineBar>
+    );
+  }
   if (!hasFailed) return null;
   return (
     <RetryBar onPress={() => onRetry()}>
@@ -31,13 +40,21 @@ export function MapStatus({ hasFailed, onRetry }: Props): ReactElement | null {
   );
 }
 
-const RetryBar = styled(Touchable)`
+const barStyle = css`
   flex-direction: row;
   align-items: center;
   gap: ${space.x2}px;
   margin: 0 ${space.x4}px ${space.x2}px;
-  padding: ${space.x1}px ${space.x3}px;
+  padding: ${space.x2}px ${space.x3}px;
   border-radius: ${radius.button}px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
   background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const OfflineBar = styled.View`
+  ${barStyle}
+`;
+
+const RetryBar = styled(Touchable)`
+  ${barStyle}
 `;

@@ -4,7 +4,6 @@ import { countFilters } from '@traction/core/placeFilters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestPlaces } from '../../api/map';
-import { describeError } from '../../i18n/describeError';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { AddIcon } from '../icons/AddIcon';
@@ -33,13 +32,13 @@ export function NearestList({
   onAddPlace,
   onClearFilters,
 }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { data: places, error, refetch } = useNearestPlaces(origin, filters);
 
   function renderNotice(): ReactElement | null {
     if (!places && error) {
       return (
-        <Notice title={t('common.errors.title')} message={describeError(error, i18n)}>
+        <Notice title={t('common.errors.title')} message={t('map.nearest.errorMessage')}>
           <Button
             label={t('common.retry')}
             variant="secondary"

@@ -32,16 +32,10 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
   const location = [distance, place.name && place.town].filter(Boolean).join(' · ');
   const rating = place.ratingCount > 0 ? formatNumber(place.ratingAvg, 1) : null;
   const isPending = place.status === 'pending';
-  const labelParts = [
-    name,
-    isPending && t('map.pending'),
-    location,
-    rating && t('common.rating', { rating }),
-    ...place.equipment.map(item => t(`common.equipment.${item}`)),
-  ];
+  const equipmentLabel = place.equipment.map(item => t(`common.equipment.${item}`)).join(', ');
 
   return (
-    <Card padding={space.x3} label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+    <Card padding={space.x3} onPress={onPress}>
       <Row $gap={space.x3}>
         <IconTile
           icon={PLACE_TYPE_ICONS[place.type]}
@@ -54,7 +48,7 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
               {name}
             </Text>
             {rating !== null && (
-              <Row $gap={space.x1}>
+              <Row role="img" aria-label={t('common.rating', { rating })} $gap={space.x1}>
                 <StarIcon size={13} color="action" isFilled />
                 <Text variant="bodyStrong" tabular>
                   {rating}
@@ -66,13 +60,16 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
             <Text variant="caption" color="quiet" tabular>
               {location || t(`common.placeTypes.${place.type}`)}
             </Text>
-            <Row $gap={space.x2}>
-              {isPending && <Tag label={t('map.pending')} color="notice" />}
-              {place.equipment.map(item => {
-                const EquipmentIcon = EQUIPMENT_ICONS[item];
-                return <EquipmentIcon key={item} size={16} color="quiet" />;
-              })}
-            </Row>
+            {isPending && <Tag label={t('map.pending')} color="notice" />}
+            {place.equipment.length > 0 && (
+              <Row role="img" aria-label={equipmentLabel} $gap={space.x2}>
+                {' '}
+                {place.equipment.map(item => {
+                  const EquipmentIcon = EQUIPMENT_ICONS[item];
+                  return <EquipmentIcon key={item} size={16} color="quiet" />;
+                })}
+              </Row>
+            )}
           </Details>
         </Column>
       </Row>

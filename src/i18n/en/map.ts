@@ -28,7 +28,7 @@ export const map = {
     minRating: 'Minimum rating',
     ratingOption: '{{rating}}+',
     verified: 'Verified only',
-    verifiedHint: 'At least two athletes have checked in',
+    verifiedHint: 'Two athletes have checked in',
     hasPhotos: 'Has photos',
     clear: 'Clear filters',
     apply: 'Show places',
@@ -40,6 +40,7 @@ export const map = {
     emptyMessage: 'Know a spot? Put it on the map.',
     noMatchTitle: 'No match here',
     noMatchMessage: 'Zoom out, or use fewer filters.',
+    errorMessage: 'No place around here is saved on your phone.',
     furtherAway: 'Further away',
   },
   credits: {

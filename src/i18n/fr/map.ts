@@ -31,7 +31,7 @@ export const map: Translation<typeof english> = {
     minRating: 'Note minimale',
     ratingOption: '{{rating}}+',
     verified: 'Spots vérifiés',
-    verifiedHint: 'Au moins deux athlètes y ont fait un check-in',
+    verifiedHint: 'Deux athlètes y ont fait un check-in',
     hasPhotos: 'Avec photos',
     clear: 'Tout effacer',
     apply: 'Voir les spots',
@@ -43,6 +43,7 @@ export const map: Translation<typeof english> = {
     emptyMessage: 'Tu connais un spot\u00a0? Mets-le sur la carte.',
     noMatchTitle: 'Aucun résultat ici',
     noMatchMessage: 'Dézoome ou retire des filtres.',
+    errorMessage: 'Aucun spot d’ici n’est sur ton téléphone.',
     furtherAway: 'Plus loin',
   },
   credits: {
