@@ -1,17 +1,32 @@
-import { execFileSync } from 'node:child_process';
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
+import jsrsasign from 'jsrsasign';
 
 const MAX_PAYLOAD_BYTES = 4096;
 
-/** Returns one PEM text that holds a private key and its self-signed certificate for 127.0.0.1. */
-function createLoopbackPem() {
-  const options = '-x509 -newkey rsa:2048 -nodes -days 1 -keyout - -subj /CN=loopback';
-  const args = ['req', ...options.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'];
-  return execFileSync('openssl', args, { stdio: 'pipe', encoding: 'utf8' });
+/** Returns a private key and its self-signed certificate for 127.0.0.1. */
+function createTlsCredentials() {
+  const { publicKey, privateKey } = generateKeyPairSync('ec', {
+    namedCurve: 'P-256',
+    publicKeyEncoding: { type: 'spki', format: 'pem' },
+    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
+  });
+  const certificate = new jsrsasign.KJUR.asn1.x509.Certificate({
+    serial: { int: 1 },
+    issuer: { str: '/CN=loopback' },
+    subject: { str: '/CN=loopback' },
+    notbefore: '200101000000Z',
+    notafter: '491231000000Z',
+    sbjpubkey: publicKey,
+    ext: [{ extname: 'subjectAltName', array: [{ ip: '127.0.0.1' }] }],
+    sigalg: 'SHA256withECDSA',
+    cakey: privateKey,
+  });
+  return { key: privateKey, cert: certificate.getPEM() };
 }
 
 /** Makes `server` answer JSON on loopback. `handleRequest` returns `[status, body]`. */
@@ -55,9 +70,9 @@ export async function startApnsServer({ publicKey, teamId, keyId }) {
     return result?.protectedHeader.kid === keyId;
   }
 
-  const pem = createLoopbackPem();
+  const credentials = createTlsCredentials();
   const server = await serveJson(
-    createSecureServer({ key: pem, cert: pem }),
+    createSecureServer(credentials),
     async ({ path, headers, body }) => {
       const deviceToken = /^\/3\/device\/(\w+)$/.exec(path)?.[1];
       if (!deviceToken) return [404, { reason: 'BadPath' }];
@@ -69,7 +84,7 @@ export async function startApnsServer({ publicKey, teamId, keyId }) {
       return APNS_FAILURES[deviceToken] ?? [200];
     },
   );
-  return { ...server, certificate: pem.slice(pem.indexOf('-----BEGIN CERTIFICATE-----')) };
+  return { ...server, certificate: credentials.cert };
 }
 
 function buildFcmError(code, status, errorCode, ...otherDetails) {

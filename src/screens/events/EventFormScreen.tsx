@@ -1,10 +1,12 @@
 import type { EventDetail } from '@traction/core/api/events';
 import type { PlaceReference } from '@traction/core/api/map';
+import { placeRoutes } from '@traction/core/api/places';
 import { MIN_EVENT_CAPACITY } from '@traction/core/events';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEvent } from '../../api/events';
+import { useApiQuery } from '../../api/hooks';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorState } from '../../components/ErrorState';
@@ -137,8 +139,16 @@ function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {
   return <EventForm event={query.data} initialPlace={query.data.place} />;
 }
 
+function PlaceEventForm({ placeId }: { placeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(placeRoutes.getPlace, { params: { id: placeId } });
+  if (!query.data) return <FormPlaceholder title={t('events.form.newTitle')} query={query} />;
+  return <EventForm initialPlace={query.data} />;
+}
+
 /** Creates an event, at a given place or any other, or edits one. */
 export function EventFormScreen({ route: { params } }: ScreenProps<'EventForm'>): ReactElement {
   if (params?.eventId) return <ExistingEventForm eventId={params.eventId} />;
+  if (params?.placeId) return <PlaceEventForm placeId={params.placeId} />;
   return <EventForm />;
 }
