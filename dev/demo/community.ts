@@ -1,6 +1,7 @@
 import { feedRoutes, REACTION_TYPES } from '@traction/core/api/feed';
 import { peopleRoutes } from '@traction/core/api/people';
 import { safetyRoutes } from '@traction/core/api/safety';
+import { sql } from 'kysely';
 import { signInDevAthlete, type DevAthlete } from '../server/apiClient';
 import type { DemoWorld } from './demoWorld';
 
@@ -21,6 +22,18 @@ export async function seedFollows({ athlete, moderator, otherAthletes }: DemoWor
   for (const [index, follower] of otherAthletes.entries()) {
     await followAthletes(follower, otherAthletes.slice(index + 1, index + 3));
   }
+}
+
+/** Seeding earns badges all at once. This dates each card after its author's first workout. */
+async function backdateBadgeCards({ server }: DemoWorld): Promise<void> {
+  await sql`
+    update activities as badges set created_at = workouts.created_at + interval '1 second'
+    from (
+      select user_id, min(created_at) as created_at from activities
+      where kind = 'session' group by user_id
+    ) as workouts
+    where badges.user_id = workouts.user_id and badges.kind = 'badge'
+      and badges.created_at > now() - interval '10 minutes'`.execute(server.context.db);
 }
 
 async function reactToFeed(athlete: DevAthlete, athleteIndex: number): Promise<void> {
@@ -52,6 +65,7 @@ async function reportSpamAccount({ server, otherAthletes }: DemoWorld): Promise<
 
 /** Also leaves one report in the moderators' queue. */
 export async function seedReactions(world: DemoWorld): Promise<void> {
+  await backdateBadgeCards(world);
   await Promise.all(world.otherAthletes.map(reactToFeed));
   await reportSpamAccount(world);
 }

@@ -11,6 +11,7 @@ import {
 } from '@traction/core/api/feed';
 import { DEFAULT_PAGE_SIZE } from '@traction/core/api/page';
 import type { Route } from '@traction/core/api/route';
+import { MINUTE_MS } from '@traction/core/duration';
 import { applyReaction } from '@traction/core/feed';
 import { useEffect } from 'react';
 import { useAuth } from '../context/AuthContext';
@@ -20,6 +21,8 @@ import { useOptimisticToggle } from './useOptimisticToggle';
 
 const OFFLINE_ITEM_COUNT = 50;
 const OFFLINE_PAGE_COUNT = OFFLINE_ITEM_COUNT / DEFAULT_PAGE_SIZE;
+// Realtime events keep a feed current between fetches.
+const FEED_STALE_TIME_MS = 2 * MINUTE_MS;
 
 export const ACTIVITY_ROUTES: Route[] = [feedRoutes.listFeed, feedRoutes.listAthleteActivities];
 export const ACTIVITY_QUERY_KEYS = ACTIVITY_ROUTES.map(route => buildQueryKey(route));
@@ -29,7 +32,10 @@ export type ActivityQuery = UseInfiniteQueryResult<{ items: Activity[] }>;
 export function useFeed(scope: FeedScope): ActivityQuery {
   const queryClient = useQueryClient();
   const input = { query: { scope } };
-  const feed = useApiList(feedRoutes.listFeed, input, { persistence: 'pinned' });
+  const feed = useApiList(feedRoutes.listFeed, input, {
+    persistence: 'pinned',
+    staleTimeMs: FEED_STALE_TIME_MS,
+  });
 
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = feed;
   const itemCount = data?.items.length ?? 0;

@@ -5,6 +5,7 @@ create table follows (
   primary key (follower_id, followee_id),
   check (follower_id <> followee_id)
 );
+create index follows_follower_id on follows (follower_id, created_at, followee_id);
 create index follows_followee_id on follows (followee_id, created_at, follower_id);
 
 alter table users

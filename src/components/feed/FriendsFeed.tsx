@@ -11,6 +11,9 @@ import { SuggestedAthletes } from '../people/SuggestedAthletes';
 import { SectionLabel } from '../SectionLabel';
 import { ActivityCard } from './ActivityCard';
 
+// A live card scrolls into view at the top of the list, and moves nothing further down.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
 /** The activities of followed athletes, or athletes to follow when there are none. */
 export function FriendsFeed(): ReactElement {
   const { t } = useTranslation();
@@ -21,12 +24,14 @@ export function FriendsFeed(): ReactElement {
     label: t('feed.ownActivity'),
     onPress: () => navigation.push('Activities', { userId }),
   };
+  const header = <SectionLabel title={t('feed.latest')} action={ownActivityAction} />;
   return (
     <PagedList
       query={feed}
       getKey={activity => activity.id}
       renderItem={activity => <ActivityCard activity={activity} />}
-      header={<SectionLabel title={t('feed.latest')} action={ownActivityAction} />}
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      header={feed.data?.items.length ? header : undefined}
       empty={
         <Column>
           <EmptyState

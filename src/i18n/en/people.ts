@@ -5,7 +5,6 @@ export const people = {
   followName: 'Follow {{name}}',
   followingName: 'Following {{name}}. Unfollow',
   followsYou: 'Follows you',
-  memberSince: 'On Traction since {{date}}',
   shareProfile: 'Share profile',
   shareMessage: 'Follow {{name}} on Traction',
   counts: {

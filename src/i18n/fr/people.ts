@@ -8,7 +8,6 @@ export const people: Translation<typeof english> = {
   followName: 'Suivre {{name}}',
   followingName: 'Suivi\u00a0: {{name}}. Ne plus suivre',
   followsYou: 'Te suit',
-  memberSince: 'Sur Traction depuis {{date}}',
   shareProfile: 'Partager le profil',
   shareMessage: 'Suis {{name}} sur Traction',
   counts: {

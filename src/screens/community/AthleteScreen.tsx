@@ -12,13 +12,15 @@ import { ActivityCard } from '../../components/feed/ActivityCard';
 import { IconButton } from '../../components/IconButton';
 import { PersonIcon } from '../../components/icons/PersonIcon';
 import { ShareIcon } from '../../components/icons/ShareIcon';
-import { AthleteCard } from '../../components/people/AthleteCard';
 import { AthleteMenu } from '../../components/people/AthleteMenu';
+import { FollowButton } from '../../components/people/FollowButton';
 import { useShareProfile } from '../../components/people/useShareProfile';
 import { BadgeGrid } from '../../components/profile/BadgeGrid';
+import { ProfileCard } from '../../components/profile/ProfileCard';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import type { ScreenProps } from '../../navigation/types';
@@ -110,7 +112,12 @@ export function AthleteScreen({ navigation, route }: ScreenProps<'Athlete'>): Re
       <QueryView query={query} skeletonHeights={[300, 140, 140]}>
         {profile => (
           <>
-            <AthleteCard profile={profile} />
+            <ProfileCard
+              athlete={profile}
+              tags={profile.isFollower && <Tag label={t('people.followsYou')} />}
+            >
+              <FollowButton person={profile} />
+            </ProfileCard>
             <AthleteRecords userId={userId} />
             <BadgeGrid userId={userId} />
             <RecentActivities userId={userId} />

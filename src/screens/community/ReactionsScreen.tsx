@@ -19,7 +19,7 @@ export function ReactionsScreen({ route }: ScreenProps<'Reactions'>): ReactEleme
   const reactions = useApiList(
     feedRoutes.listReactions,
     { params: { id: route.params.activityId }, query: {} },
-    { persistence: 'none' },
+    { persistence: 'none', staleTimeMs: 0 },
   );
 
   function renderRow({ athlete, types }: AthleteReactions): ReactElement {
