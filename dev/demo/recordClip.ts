@@ -14,7 +14,7 @@ function drawFrame(lift: number): string {
   const elbowY = 103 + 2 * lift;
   const elbowOffset = 24 + 16 * lift;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="360" height="340" stroke-linecap="round" stroke-linejoin="round">
-    <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#27405c"/><stop offset="1" stop-color="#e8a06c"/></linearGradient>
+    <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#6f9cc9"/><stop offset="1" stop-color="#e8a06c"/></linearGradient>
     <rect width="360" height="340" fill="url(#sky)"/>
     <circle cx="300" cy="240" r="34" fill="#ffe2a8"/>
     <path d="M0 262q70-44 150-8t210-6v92H0Z" fill="#5a6b5e"/>

@@ -34,11 +34,7 @@ export function BoardRow({ entry, valueText, isPinned = false }: Props): ReactEl
     <Card
       padding={space.x2}
       glowColor={entry.userId === userId ? 'action' : undefined}
-      label={t(isPinned ? 'arena.board.ownEntry' : 'arena.board.entry', {
-        rank,
-        name,
-        value: valueText,
-      })}
+
       onPress={athlete ? () => openEntry(entry) : undefined}
     >
       <Row $gap={space.x2}>

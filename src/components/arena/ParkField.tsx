@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlace } from '../../api/places';
+import { useFormatters } from '../../i18n/format';
 import { space } from '../../theme';
 import { IconButton } from '../IconButton';
 import { CloseIcon } from '../icons/CloseIcon';
@@ -14,12 +16,14 @@ interface Props {
   onChange(placeId: string | undefined): void;
 }
 
-function SelectedParkRow({ onPress }: { onPress(): void }): ReactElement {
+function SelectedParkRow({ placeId, onPress }: { placeId: string; onPress(): void }): ReactElement {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatters();
+  const { data: place } = usePlace(placeId);
   return (
     <ListRow
       icon={PinIcon}
-      title={t('arena.board.scopes.park')}
+      title={place ? formatPlaceName(place) : t('arena.board.scopes.park')}
       trailing={null}
       onPress={onPress}
     />
@@ -40,7 +44,7 @@ export function ParkField({ placeId, onChange }: Props): ReactElement {
         {placeId ? (
           <Row>
             <Column $fill>
-              <SelectedParkRow onPress={openPicker} />
+              <SelectedParkRow placeId={placeId} onPress={openPicker} />
             </Column>
             <IconButton
               icon={CloseIcon}

@@ -64,14 +64,7 @@ function OccupiedStep({ step, entry, formatValue }: StepProps): ReactElement {
     </Column>
   );
   if (!entry.athlete) return content;
-  return (
-    <Touchable
-      aria-label={t('arena.board.entry', { rank: step.rank, name, value })}
-      onPress={() => openEntry(entry)}
-    >
-      {content}
-    </Touchable>
-  );
+  return <Touchable onPress={() => openEntry(entry)}>{content}</Touchable>;
 }
 
 /** The first three positions of a board. */
@@ -85,7 +78,11 @@ export function Podium({ entries, formatValue }: Props): ReactElement {
             {entry ? (
               <OccupiedStep step={step} entry={entry} formatValue={formatValue} />
             ) : (
-              <Block $color="quiet" $height={step.height} />
+              <Block $color="quiet" $height={step.height}>
+                <Text variant="subheading" color="quiet">
+                  –
+                </Text>
+              </Block>
             )}
           </Column>
         );
@@ -123,7 +120,7 @@ const Block = styled.View<{ $color: ColorName; $height: number }>`
   align-self: stretch;
   align-items: center;
   justify-content: center;
-  gap: 2px;
+  gap: ${space.x1}px;
   min-height: ${({ $height }) => $height}px;
   margin-top: ${space.x1}px;
   border-radius: ${radius.button}px;

@@ -74,8 +74,6 @@ export function RecordDetails({ record }: Props): ReactElement {
 
   return (
     <>
-      <DecisionBanner record={record} />
-      <RecordVideo record={record} playback={playback} />
       <Card glowColor={earnedTier ?? undefined}>
         <Row $gap={space.x3}>
           <Column $fill $gap={space.x1}>
@@ -90,6 +88,8 @@ export function RecordDetails({ record }: Props): ReactElement {
           {earnedTier && <TierEmblem tier={earnedTier} size={68} />}
         </Row>
       </Card>
+      <DecisionBanner record={record} />
+      <RecordVideo record={record} playback={playback} />
       <ListGroup>
         <AthleteLink onPress={() => navigation.navigate('Athlete', { userId })}>
           <Avatar athlete={athlete} size={36} />

@@ -28,7 +28,7 @@ export function SubmissionFooter({
   if (progress === null) {
     return (
       <>
-        {error && !isBlocked && <FieldError message={describeError(error, i18n)} />}
+        {error && <FieldError message={describeError(error, i18n)} />}
         <Button
           label={error ? t('common.retry') : t('arena.form.send')}
           icon={error ? RefreshIcon : UploadIcon}

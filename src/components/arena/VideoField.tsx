@@ -67,11 +67,11 @@ export function VideoField({ video, error, onChange }: Props): ReactElement {
             icon={SwapIcon}
             variant="secondary"
             isCompact
-            onPress={pickVideo}
+            onPress={() => void pickVideo()}
           />
         </>
       ) : (
-        <AddTarget aria-label={t('arena.form.addVideo')} onPress={pickVideo}>
+        <AddTarget onPress={() => void pickVideo()}>
           <IconTile icon={VideoIcon} size={48} />
           <Column $gap={2}>
             <Text variant="bodyStrong" align="center">

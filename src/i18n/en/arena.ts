@@ -32,8 +32,6 @@ export const arena = {
     scopes: { everyone: 'Everyone', friends: 'Friends', park: 'Park' },
     you: 'You',
     hiddenAthlete: 'Hidden athlete',
-    entry: 'Rank {{rank}}, {{name}}, {{value}}',
-    ownEntry: 'Your rank: {{rank}}, {{value}}',
     changePark: 'Change park',
     emptyTitle: 'First place is open',
     emptyMessage: 'Nobody has a validated record here yet. Submit one to take the lead.',

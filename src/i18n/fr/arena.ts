@@ -35,8 +35,6 @@ export const arena: Translation<typeof english> = {
     scopes: { everyone: 'Général', friends: 'Amis', park: 'Parc' },
     you: 'Toi',
     hiddenAthlete: 'Athlète masqué',
-    entry: 'Position {{rank}}, {{name}}, {{value}}',
-    ownEntry: 'Ta position\u00a0: {{rank}}, {{value}}',
     changePark: 'Changer de parc',
     emptyTitle: 'La première place est libre',
     emptyMessage: 'Personne n’a encore de record validé ici. Envoie le tien pour prendre la tête.',

@@ -55,11 +55,11 @@ function JudgingView({ record }: { record: SkillRecord }): ReactElement {
         </Column>
         {!isPending && <RecordStatusTag record={record} />}
       </Row>
+      {skill && <SkillGuide skill={skill} topics={['standard']} />}
       <RecordVideo record={record} playback={playback} heightFraction={PLAYER_HEIGHT_FRACTION} />
       {skill?.unit === 'seconds' && record.videoStatus === 'ready' && (
         <HoldMarks positionSec={playback.positionSec} onTimed={applyTimedHold} />
       )}
-      {skill && <SkillGuide skill={skill} topics={['standard']} />}
     </ScrollScreen>
   );
 }

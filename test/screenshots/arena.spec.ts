@@ -1,0 +1,134 @@
+import { recordRoutes } from '@traction/core/api/records';
+import { expect } from '../support/journey';
+import { createPendingRecord } from '../support/records';
+import { defineScreenshotTour } from '../support/screenshots';
+import { createVideoFile, SHOULD_SKIP_VIDEO_TESTS } from '../support/videos';
+
+const scrollToTop = locator => locator.evaluate(element => element.scrollIntoView());
+
+async function tourBoards({ phone, capture, t }) {
+  await phone.openTab(t('common.tabs.arena'));
+  await phone.getText(t('arena.home.withinReach')).waitFor();
+  await capture(phone, 'home');
+  await phone.tapButton(
+    new RegExp(t('arena.board.ranking', { category: t('common.categories.Strength') })),
+  );
+  await phone.getText(t('arena.board.you')).last().waitFor();
+  await capture(phone, 'ranking');
+
+  await phone.openLink('skills/front-lever');
+  await phone.getText('Malik Demo').waitFor();
+  await capture(phone, 'skill');
+  await scrollToTop(phone.page.getByRole('heading', { name: t('arena.board.title'), exact: true }));
+  await capture(phone, 'skill-board');
+  await phone.openTab(t('arena.board.scopes.park'));
+  await phone.tapButton(/Quai des Anneaux/);
+  await capture(phone, 'skill-park-board');
+}
+
+async function tourRecords({ phone, capture, t, world }) {
+  const { items } = await world.athlete.call(recordRoutes.listOwnRecords, { query: {} });
+  for (const status of ['validated', 'rejected', 'pending']) {
+    await phone.openLink(`records/${items.find(record => record.status === status).id}`);
+    await phone
+      .getText(t(`arena.status.${status}`))
+      .first()
+      .waitFor();
+    await capture(phone, `record-${status}`);
+  }
+  await phone.tapButton(t('arena.record.withdraw'));
+  await capture(phone, 'record-withdraw');
+}
+
+async function tourEmptyStates({ phone, capture, t }) {
+  await phone.openTab(t('common.tabs.arena'));
+  await capture(phone, 'home-empty');
+  await phone.tapButton(t('arena.records.own'));
+  await capture(phone, 'own-records-empty');
+  await phone.tapButton(t('common.back'));
+
+  await phone.page.route('**/api/categories/*/leaderboard?scope=everyone', () => undefined);
+  await phone.page.route('**/api/categories/*/leaderboard?scope=friends', route => route.abort());
+  await phone.tapButton(
+    new RegExp(t('arena.board.ranking', { category: t('common.categories.Strength') })),
+  );
+  await capture(phone, 'ranking-loading');
+  await phone.openTab(t('arena.board.scopes.friends'));
+  await phone.getButton(t('common.retry')).waitFor();
+  await capture(phone, 'ranking-error');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.tapButton(t('common.retry'));
+  await capture(phone, 'ranking-empty');
+  await phone.tapButton(t('common.back'));
+}
+
+async function tourUpload({ phone, capture, t }) {
+  await phone.tapButton(new RegExp(t('arena.form.addVideo')));
+  await phone.pickFiles(
+    () => phone.tapButton(t('places.picker.library')),
+    await createVideoFile(14),
+  );
+  await phone.page.route('**/api/media', () => undefined);
+  await phone.getButton(t('arena.form.replaceVideo')).waitFor();
+  await phone.tapButton(t('arena.form.send'));
+  await capture(phone, 'form-uploading');
+  await phone.tapButton(t('arena.form.cancelUpload'));
+}
+
+async function tourForm(tour) {
+  const { phone, capture, t, server, athlete } = tour;
+  await phone.tapButton(t('arena.submit'));
+  await phone.tapButton(t('arena.form.send'));
+  await capture(phone, 'form-errors');
+  await phone.tapButton(t('arena.form.chooseSkill'));
+  await capture(phone, 'form-skills');
+  await phone.page.getByRole('radio', { name: 'Front lever', exact: true }).click();
+  await phone.page.getByRole('textbox').fill('12');
+  await capture(phone, 'form');
+  if (!SHOULD_SKIP_VIDEO_TESTS) await tourUpload(tour);
+
+  await phone.setOffline(true);
+  await capture(phone, 'form-offline');
+  for (const skillId of ['planche', 'dip', 'straddle-front-lever'])
+    await createPendingRecord(server, athlete, { skillId });
+  await phone.setOffline(false);
+  await phone.getButton(t('arena.records.own')).waitFor();
+  await capture(phone, 'form-limit');
+  await phone.tapButton(t('arena.records.own'));
+  await capture(phone, 'own-records');
+
+  await phone.page.route('**/api/records/*', async route => {
+    const record = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...record, videoStatus: 'processing' } });
+  });
+  await phone.tapButton(/Planche/);
+  await capture(phone, 'record-processing');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
+async function tourJudging({ phone, capture, t, world }) {
+  const { items } = await world.moderator.call(recordRoutes.listPendingRecords, { query: {} });
+  await phone.openLink(`records/${items[0].id}`);
+  await phone.tapButton(t('arena.record.judge'));
+  await capture(phone, 'judging');
+  await phone.tapButton(t('arena.judging.reject'));
+  await capture(phone, 'judging-reject');
+  await phone.tapButton(t('common.close'));
+  await phone.tapButton(t('arena.judging.approve'));
+  await expect(phone.getButton(t('arena.judging.revoke'))).toBeVisible();
+  await capture(phone, 'record-moderator');
+}
+
+defineScreenshotTour('arena', async tour => {
+  const { server, world, openPhone } = tour;
+  const phone = await openPhone({ athlete: world.athlete });
+  await tourBoards({ ...tour, phone });
+  await tourRecords({ ...tour, phone });
+
+  const athlete = await server.createAthlete();
+  const newcomerTour = { ...tour, athlete, phone: await openPhone({ athlete }) };
+  await tourEmptyStates(newcomerTour);
+  await tourForm(newcomerTour);
+
+  await tourJudging({ ...tour, phone: await openPhone({ athlete: world.moderator }) });
+});
