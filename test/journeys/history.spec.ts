@@ -34,7 +34,6 @@ test('a past workout added offline survives a kill and syncs once', async ({
 
   await phone.restartApp();
   await openHistory(phone);
-  await phone.tapButton('Go to my last workout');
   await expect(phone.getText('Sunrise dips')).toBeVisible();
   await phone.setOffline(false);
 
@@ -60,7 +59,6 @@ test('a new phone in Montréal restores a Paris workout on its Paris day', async
   const phone = await openPhone({ athlete, timezoneId: 'America/Toronto' });
 
   await openHistory(phone);
-  await phone.tapButton('Go to my last workout');
 
   await expect(phone.getButton('Sunday, February 1, 1 workout')).toBeVisible();
   await expect(
@@ -76,21 +74,19 @@ test('an edit and a deletion reach the other phone', async ({ server, openPhone 
   );
   const [phone, otherPhone] = [await openPhone({ athlete }), await openPhone({ athlete })];
   await openHistory(phone);
-  await phone.tapButton('Go to my last workout');
   await tapRow(phone, 'Pull day');
 
   await phone.tapButton('Edit');
-  await phone.tapButton('Set 2: 7 reps');
+  await tapRow(phone, /^2 7 reps/);
   await phone.tapButton('Reps: more');
   await phone.tapButton('Save');
-  await expect(phone.getButton('Set 2: 8 reps')).toBeVisible();
+  await expect(phone.getButton(/^2 8 reps/)).toBeVisible();
   await phone.tapButton('Save');
   await expect
     .poll(() => listServerSessions(athlete))
     .toMatchObject([{ sets: [{ reps: 8 }, { reps: 8 }] }]);
   await otherPhone.restartApp();
   await openHistory(otherPhone);
-  await otherPhone.tapButton('Go to my last workout');
   await expect(otherPhone.getText(/^16 reps$/)).toBeVisible();
 
   await phone.tapButton('Delete workout');

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { sessionRefusals } from '@traction/core/api/sessions';
 import { findCatalogExercise } from '@traction/core/catalog/exercises';
+import { LADDERS } from '@traction/core/catalog/ladders';
 import { buildCsvFile, getWorkoutFixturePath, tapRow } from '../support/historyJourney';
 import { defineScreenshotTour } from '../support/screenshots';
 
@@ -92,7 +93,7 @@ async function captureImportScreens(phone, { capture, t }) {
 
 async function captureEmptyStates(phone, { capture, t }) {
   await phone.page.route('**/api/sessions/changes*', () => undefined);
-  await phone.restartApp();
+  await phone.page.getByRole('button', { name: /Google/ }).click({ timeout: 90_000 });
   await phone.openTab(t('common.tabs.workout'));
   await phone.openLink('history');
   await capture(phone, 'loading');
@@ -113,7 +114,7 @@ defineScreenshotTour('history', async tour => {
   await captureSessionScreens(phone, tour);
   await captureProgressScreens(phone, tour);
 
-  const newPhone = await openPhone({ athlete: await server.createAthlete() });
+  const newPhone = await openPhone({ controls: { login: { subject: world.athlete.subject } } });
   await captureEmptyStates(newPhone, tour);
   await captureImportScreens(newPhone, tour);
 });

@@ -87,8 +87,8 @@ export type ImportBatch = z.output<typeof importBatchSchema>;
 const sessionChangesSchema = z.object({
   sessions: z.array(sessionSchema),
   deletedIds: z.array(idSchema),
-  /** Sent with the next request. Null while the account has had no change. */
-  cursor: z.string().nullable(),
+  /** Sent with the next request. */
+  cursor: z.string(),
   hasMore: z.boolean(),
 });
 export type SessionChanges = z.output<typeof sessionChangesSchema>;

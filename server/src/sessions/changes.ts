@@ -8,7 +8,7 @@ import type { Database } from '../database/connection';
 import { decodeCursor, encodeCursor } from '../database/pagination';
 import { toSession, type SessionRow } from './sessionRow';
 
-const changeCursorSchema = z.tuple([z.int().min(0), idSchema]);
+const changeCursorSchema = z.tuple([z.int(), idSchema]);
 const FIRST_KEY = [-1, '00000000-0000-0000-0000-000000000000'];
 
 /** The session columns are null when `isDeleted` is true. */
@@ -43,9 +43,9 @@ export async function listChanges(
   return {
     sessions: changes.filter(change => !change.isDeleted).map(toSession),
     deletedIds: changes.filter(change => change.isDeleted).map(change => change.changeId),
-    cursor: lastChange
-      ? encodeCursor([lastChange.changeRevision, lastChange.changeId])
-      : (cursor ?? null),
+    cursor: encodeCursor(
+      lastChange ? [lastChange.changeRevision, lastChange.changeId] : [revision, id],
+    ),
     hasMore: rows.length > limit,
   };
 }

@@ -17,12 +17,20 @@ const MIN_DOT_SPACING = 10;
 
 interface Props {
   /** Oldest first. */
-  points: { lineValue: number; barValue: number; isBest: boolean }[];
+  points: { label: string; lineValue: number; barValue: number; isBest: boolean }[];
   selectedIndex: number;
   onSelect(index: number): void;
   formatLineValue(value: number): string;
   /** The whole chart in words, for screen readers. */
   reading: string;
+}
+
+function renderAxisLabel(label: string | undefined): ReactElement {
+  return (
+    <Text key={label} variant="micro" color="quiet" tabular maxFontSizeMultiplier={1.3}>
+      {label}
+    </Text>
+  );
 }
 
 /** A line above bars, with gold dots on bests. A tap selects the nearest point. */
@@ -37,6 +45,7 @@ export function TrendChart({
   const [plotWidth, setPlotWidth] = useState(1);
   const lineValues = points.map(point => point.lineValue);
   const axisValues = [...new Set([Math.max(...lineValues), Math.min(...lineValues)])];
+  const endLabels = [...new Set([points.at(0)?.label, points.at(-1)?.label])];
   const maxBarValue = Math.max(1, ...points.map(point => point.barValue));
 
   function selectPoint(x: number): void {
@@ -84,19 +93,19 @@ export function TrendChart({
   return (
     <Row accessible role="img" aria-label={reading} $align="flex-start" $gap={space.x2}>
       <Axis $justify={axisValues.length > 1 ? 'space-between' : 'center'} $align="flex-end">
-        {axisValues.map(value => (
-          <Text key={value} variant="micro" color="quiet" tabular maxFontSizeMultiplier={1.3}>
-            {formatLineValue(value)}
-          </Text>
-        ))}
+        {axisValues.map(value => renderAxisLabel(formatLineValue(value)))}
       </Axis>
       <Column
         $fill
+        $gap={space.x1}
         onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderRelease={event => selectPoint(event.nativeEvent.locationX)}
       >
         <ChartCanvas height={HEIGHT}>{drawChart}</ChartCanvas>
+        <Row pointerEvents="none" $justify={endLabels.length > 1 ? 'space-between' : 'center'}>
+          {endLabels.map(renderAxisLabel)}
+        </Row>
       </Column>
     </Row>
   );

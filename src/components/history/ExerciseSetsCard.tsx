@@ -75,9 +75,7 @@ export function ExerciseSetsCard({
   footer,
   onPressSet,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { getExerciseName } = useExerciseText();
-  const formatSet = useSetFormatter();
   const category = useTraining().getExercise(exerciseId)?.category;
   const indexedSets = [...sets.entries()].filter(([, set]) => set.exerciseId === exerciseId);
 
@@ -90,9 +88,9 @@ export function ExerciseSetsCard({
           {line}
         </StaticRow>
       );
-    const label = t('history.session.setLabel', { number, value: formatSet(set) });
+
     return (
-      <TouchableRow key={index} aria-label={label} onPress={() => onPressSet(index)}>
+      <TouchableRow key={index} onPress={() => onPressSet(index)}>
         {line}
         <EditIcon size={16} color="quiet" />
       </TouchableRow>

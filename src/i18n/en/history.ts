@@ -42,7 +42,6 @@ export const history = {
     held: 'Held',
     best: 'Best',
     rest: 'Rest {{duration}}',
-    setLabel: 'Set {{number}}: {{value}}',
     openPlace: 'Where you trained',
     repeat: 'Repeat this workout',
     delete: 'Delete workout',

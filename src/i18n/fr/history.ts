@@ -48,7 +48,6 @@ export const history: Translation<typeof english> = {
     held: 'Maintien',
     best: 'Record',
     rest: 'Repos {{duration}}',
-    setLabel: 'Série {{number}}\u00a0: {{value}}',
     openPlace: 'Lieu de la séance',
     repeat: 'Refaire cette séance',
     delete: 'Supprimer la séance',

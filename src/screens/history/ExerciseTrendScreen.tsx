@@ -62,7 +62,7 @@ function TrendList({ trend, bestSet }: TrendListProps): ReactElement {
     <Column $gap={space.x3}>
       <Card>
         <Row $gap={space.x3} $wrap>
-          <Metric label={t('history.trends.bestSet')} value={formatSet(bestSet)} color="record" />
+          <Metric label={t('history.session.best')} value={formatSet(bestSet)} color="record" />
           <Metric
             label={t('history.trends.recentTotal', { count: PERIOD_DAYS.month })}
             value={formatValue(monthTotal)}

@@ -30,6 +30,11 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** After a break of more than a month, History opens on the last trained month. */
+function getDefaultMonth(currentMonth: string, lastTrainedMonth = currentMonth): string {
+  return lastTrainedMonth < shiftMonth(currentMonth, -1) ? lastTrainedMonth : currentMonth;
+}
+
 /** One month of workouts: calendar, charts and list. */
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +43,15 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const { isRestoring, hasRestoreFailed, refetch } = useHistoryPull();
   const today = useToday();
   const currentMonth = getMonthOfDay(today);
-  const [month, setMonth] = useState(currentMonth);
-  const entries = useMonthEntries(month);
   const lastTrainedMonth = Object.keys(useHistory().digest.months).sort().at(-1);
+  const [chosenMonth, setMonth] = useState<string | null>(null);
+  const month = chosenMonth ?? getDefaultMonth(currentMonth, lastTrainedMonth);
+  const entries = useMonthEntries(month);
 
   function addSession(): void {
-    navigation.navigate('AddSession', { day: month < currentMonth ? `${month}-01` : today });
+    navigation.navigate('AddSession', {
+      day: chosenMonth && chosenMonth < currentMonth ? `${chosenMonth}-01` : today,
+    });
   }
 
   const restoreNotice = hasRestoreFailed && (

@@ -1,5 +1,4 @@
 import { toPlanItem, type StepProgress } from '@traction/core/history/ladderStanding';
-import { createEmptySession } from '@traction/core/history/sessionDraft';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -20,7 +19,6 @@ import { useStartWorkout } from '../../context/useStartWorkout';
 import { useFormatters } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
-import { createId } from '../../utils/createId';
 
 /** Where the athlete stands on one ladder, from their own sets. */
 export function LadderScreen({ route, navigation }: ScreenProps<'Ladder'>): ReactElement {
@@ -39,7 +37,6 @@ export function LadderScreen({ route, navigation }: ScreenProps<'Ladder'>): Reac
   function trainStep(step: StepProgress): void {
     const { sets: setCount, ...set } = toPlanItem(step);
     repeatSession({
-      ...createEmptySession(createId(), new Date()),
       title: getExerciseName(step.exerciseId),
       sets: Array.from({ length: setCount }, () => set),
     });

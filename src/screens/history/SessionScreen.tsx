@@ -22,7 +22,6 @@ import { useHistory } from '../../context/HistoryContext';
 import { useToast } from '../../context/ToastContext';
 import { useSessionEntry } from '../../context/useHistoryEntries';
 import { useStartWorkout } from '../../context/useStartWorkout';
-import { useFormatters } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/types';
 import { useProGate } from '../../navigation/useProGate';
 
@@ -30,7 +29,6 @@ import { useProGate } from '../../navigation/useProGate';
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): ReactElement {
   const { sessionId } = route.params;
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { getExerciseName } = useExerciseText();
   const getSessionTitle = useSessionTitle();
   const { deleteSession } = useHistory();
@@ -69,7 +67,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): Re
 
   return (
     <ScrollScreen
-      eyebrow={formatDate(session.startedAt, 'dayMonth', session.utcOffsetMin)}
+      eyebrow={t('history.title')}
       title={getSessionTitle(session)}
       actions={actions}
       footer={

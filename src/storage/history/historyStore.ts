@@ -39,7 +39,7 @@ export interface HistoryStore {
   removeSessions(isRemoved: (session: Session) => boolean): Promise<void>;
   getSyncCursor(): string | null;
   /** Does nothing when the cursor is no longer `expectedCursor`. */
-  advanceSyncCursor(expectedCursor: string | null, nextCursor: string | null): Promise<void>;
+  advanceSyncCursor(expectedCursor: string | null, nextCursor: string): Promise<void>;
 }
 
 export async function openHistoryStore(store: Store): Promise<HistoryStore> {

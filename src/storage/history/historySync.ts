@@ -4,6 +4,7 @@ import {
   sessionRefusals,
   sessionRoutes,
   type Session,
+  type SessionChanges,
 } from '@traction/core/api/sessions';
 import { compareSessions } from '@traction/core/history/calendar';
 import { splitBySize } from '@traction/core/history/splitBySize';
@@ -49,6 +50,23 @@ function splitIntoBatches(sessions: Session[]): Session[][] {
   );
 }
 
+/** Reads every page before any is applied, so that the digest is recomputed at most once. */
+async function downloadChanges(
+  api: Pick<ApiClient, 'call'>,
+  previousCursor: string | null,
+): Promise<Omit<SessionChanges, 'hasMore'>> {
+  const sessionsById = new Map<string, Session>();
+  const deletedIds: string[] = [];
+  let page: SessionChanges | undefined;
+  do {
+    const cursor: string | undefined = page?.cursor ?? previousCursor ?? undefined;
+    page = await api.call(sessionRoutes.listChanges, { query: { cursor, limit: MAX_PAGE_SIZE } });
+    page.sessions.forEach(session => sessionsById.set(session.id, session));
+    deletedIds.push(...page.deletedIds);
+  } while (page.hasMore);
+  return { sessions: [...sessionsById.values()], deletedIds, cursor: page.cursor };
+}
+
 export function createHistorySync(
   store: HistoryStore,
   queue: OfflineQueue,
@@ -66,22 +84,21 @@ export function createHistorySync(
   async function applyRemoteDeletions(deletedIds: string[]): Promise<void> {
     if (deletedIds.length === 0) return;
     // `replayQueue` would otherwise restore the session from a queued edit.
-    const deletedKeys = deletedIds.map(buildSessionKey);
+    const deletedKeys = new Set(deletedIds.map(buildSessionKey));
     for (const { key } of queue.getEntries()) {
-      if (deletedKeys.includes(key)) await queue.discard(key);
+      if (deletedKeys.has(key)) await queue.discard(key);
     }
-    await store.removeSessions(({ id }) => deletedIds.includes(id));
+    await store.removeSessions(({ id }) => deletedKeys.has(buildSessionKey(id)));
   }
 
-  /** Returns true when another page must follow. */
-  async function pullPage(): Promise<boolean> {
-    const cursor = store.getSyncCursor();
-    const query = { cursor: cursor ?? undefined, limit: MAX_PAGE_SIZE };
-    const page = await api.call(sessionRoutes.listChanges, { query });
-    await mergeUndeletedSessions(page.sessions);
-    await applyRemoteDeletions(page.deletedIds);
-    await store.advanceSyncCursor(cursor, page.cursor);
-    return page.hasMore || store.getSyncCursor() !== page.cursor;
+  async function pullChanges(): Promise<void> {
+    const previousCursor = store.getSyncCursor();
+    const { sessions, deletedIds, cursor } = await downloadChanges(api, previousCursor);
+    await mergeUndeletedSessions(sessions);
+    await applyRemoteDeletions(deletedIds);
+    await store.advanceSyncCursor(previousCursor, cursor);
+    const wasCursorReset = store.getSyncCursor() !== cursor;
+    if (wasCursorReset) await pullChanges();
   }
 
   return {
@@ -103,17 +120,18 @@ export function createHistorySync(
       await store.removeSessions(({ id }) => id === sessionId);
     },
     async importSessions(importId, sessions, onProgress) {
+      const importedSessions = sessions.map(session => ({ ...session, importId }));
       let importedCount = 0;
-      for (const batch of splitIntoBatches(sessions.map(session => ({ ...session, importId })))) {
+      for (const batch of splitIntoBatches(importedSessions)) {
         await queue.enqueue(
           { kind: 'session', key: `${buildImportKey(importId)}:${importedCount}` },
           sessionRoutes.importSessions,
           { params: { id: importId }, body: { sessions: batch } },
         );
-        await store.mergeSessions(batch);
         importedCount += batch.length;
         onProgress(importedCount);
       }
+      await store.mergeSessions(importedSessions);
     },
     async undoImport(importId) {
       const importKey = buildImportKey(importId);
@@ -132,10 +150,6 @@ export function createHistorySync(
         await store.removeSessions(session => isQueuedForDeletion(session, deletionKeys));
       }
     },
-    pullChanges: () =>
-      runExclusivePull(async () => {
-        let hasMore = true;
-        while (hasMore) hasMore = await pullPage();
-      }),
+    pullChanges: () => runExclusivePull(pullChanges),
   };
 }

@@ -21,6 +21,7 @@ import { ScrollScreen } from '../../Screen';
 import { SectionLabel } from '../../SectionLabel';
 import { FormTextField } from '../../TextField';
 import { ExercisePickerSheet } from '../../workout/ExercisePickerSheet';
+import { useSessionTitle } from '../useSessionTitle';
 import { EditableExerciseCard } from './EditableExerciseCard';
 import { StartField } from './StartField';
 
@@ -34,6 +35,7 @@ interface Props {
 /** The form for a finished workout. Saving it leaves the screen. */
 export function SessionEditor({ title, session }: Props): ReactElement {
   const { t } = useTranslation();
+  const getSessionTitle = useSessionTitle();
   const navigation = useStackNavigation();
   const { saveSession, getRecentSets } = useHistory();
   const { showToast, showError } = useToast();
@@ -78,7 +80,12 @@ export function SessionEditor({ title, session }: Props): ReactElement {
         />
       }
     >
-      <FormTextField control={control} name="title" label={t('history.editor.name')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('history.editor.name')}
+        placeholder={getSessionTitle({ ...session, title: undefined })}
+      />
       <StartField control={control} />
       <FormTextField
         control={control}

@@ -32,6 +32,7 @@ export function TrendChartCard({ entries, formatValue }: Props): ReactElement {
 
   const formatLineValue = measure === 'load' ? formatLoad : formatValue;
   const points = entries.map(entry => ({
+    label: formatDate(entry.startedAt, 'date', entry.utcOffsetMin),
     lineValue: measure === 'load' ? entry.maxLoadKg : entry.bestValue,
     barValue: entry.totalValue,
     isBest: entry.hasBest,
