@@ -56,12 +56,7 @@ async function captureProgressScreens(phone, { capture, t, locale }) {
 
   await phone.openLink('ladders');
   await capture(phone, 'ladders');
-  await tapRow(
-    phone,
-    new RegExp(
-      `^${findCatalogExercise('one-arm-pull-up').name[locale].slice(0, 7)}.*(pull-up|bras)`,
-    ),
-  );
+  await tapRow(phone, LADDERS[0].name[locale]);
   await capture(phone, 'ladder');
 }
 

@@ -42,12 +42,15 @@ create table session_revisions (
 
 -- Every write to an athlete's sessions calls this first. The row lock lasts until commit, so
 -- revisions become visible in order and a sync cursor cannot pass an uncommitted change.
+-- A revision is at least the epoch time in milliseconds, so none repeats after a backup is restored.
 create function acquire_session_revision(owner_id uuid) returns bigint language plpgsql as $$
 declare
   next_revision bigint;
 begin
-  insert into session_revisions (user_id, revision) values (owner_id, 1)
-  on conflict (user_id) do update set revision = session_revisions.revision + 1
+  insert into session_revisions (user_id, revision)
+  values (owner_id, extract(epoch from now()) * 1000)
+  on conflict (user_id) do update
+    set revision = greatest(session_revisions.revision + 1, excluded.revision)
   returning revision into next_revision;
   return next_revision;
 end $$;

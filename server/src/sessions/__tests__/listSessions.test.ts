@@ -120,6 +120,18 @@ describe('GET /sessions/changes', () => {
     expect(replica.ids).toEqual(new Set(listIds(keptSessions)));
   });
 
+  test('reports a change made after an older backup is restored', async () => {
+    const [lostSession, newSession] = buildDailySessions(2);
+    await athlete.putSession(lostSession);
+    const { cursor } = await athlete.listChanges({});
+    await server.db.deleteFrom('sessions').where('userId', '=', athlete.id).execute();
+    await server.db.deleteFrom('sessionRevisions').where('userId', '=', athlete.id).execute();
+
+    await athlete.putSession(newSession);
+
+    expect(listIds((await athlete.listChanges({ cursor })).sessions)).toEqual([newSession.id]);
+  });
+
   test('refuses a malformed cursor', async () => {
     const response = await athlete.send(sessionRoutes.listChanges, { query: { cursor: 'x' } });
 
