@@ -16,7 +16,10 @@ await runCommand(async () => {
   const server = await startDevServer({
     databaseUrl: await prepareDevDatabase(),
     mediaDirectory: fileURLToPath(new URL('../.data/media', import.meta.url)),
-    settings: { port: Number(process.env.PORT || DEFAULT_PORT) },
+    settings: {
+      port: Number(process.env.PORT || DEFAULT_PORT),
+      publicUrl: process.env.PUBLIC_URL ?? '',
+    },
   });
   const worker = await startWorker(server.context);
   const preview = await createViteServer(createPreviewConfig(server.url));

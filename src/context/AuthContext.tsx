@@ -1,4 +1,3 @@
-import { authRoutes } from '@traction/core/api/auth';
 import { preferencesSchema, type User } from '@traction/core/api/users';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { createApiClient, type ApiClient } from '../api/client';
@@ -6,6 +5,7 @@ import type { DeviceState, Login } from '../storage/deviceState';
 import { createRequiredContext } from '../utils/requiredContext';
 import { usePreferences } from './PreferencesContext';
 import { useServices } from './ServicesContext';
+import { useTokenRevocation } from './useTokenRevocation';
 
 interface AuthValue {
   /** Null when signed out. */
@@ -65,11 +65,7 @@ export function AuthProvider({ deviceState, children }: Props): ReactElement {
           await setPreferences(preferencesSchema.parse(nextLogin.user));
         setLogin(nextLogin);
       },
-      signOut() {
-        // Signing out must work offline, so a failed revocation does not stop it.
-        if (latest.current.userId) api.call(authRoutes.revokeToken, {}).catch(() => undefined);
-        return clearLogin();
-      },
+      signOut: clearLogin,
       setUser(nextUser: User) {
         if (latest.current.userId !== nextUser.id) return;
         setLogin(current => current && { ...current, user: nextUser });
@@ -77,8 +73,10 @@ export function AuthProvider({ deviceState, children }: Props): ReactElement {
         deviceState.saveUser(nextUser).catch(() => undefined);
       },
     }),
-    [api, clearLogin, deviceState, setPreferences],
+    [clearLogin, deviceState, setPreferences],
   );
+
+  useTokenRevocation(deviceState, token === null);
 
   const value = useMemo(() => ({ token, user, api, ...actions }), [token, user, api, actions]);
   return <AuthContext value={value}>{children}</AuthContext>;

@@ -1,5 +1,12 @@
 import type { Preferences } from '@traction/core/api/users';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
@@ -7,6 +14,7 @@ import { createTranslator } from '../i18n';
 import type { DeviceState } from '../storage/deviceState';
 import { createTheme } from '../theme';
 import { createRequiredContext } from '../utils/requiredContext';
+import { useServices } from './ServicesContext';
 
 interface PreferencesValue {
   preferences: Preferences;
@@ -33,6 +41,9 @@ export function PreferencesProvider({ deviceState, children }: Props): ReactElem
     () => createTheme(scheme, preferences.accent),
     [scheme, preferences.accent],
   );
+
+  const { system } = useServices();
+  useEffect(() => system.applyThemeMode?.(preferences.theme), [system, preferences.theme]);
 
   const setPreferences = useCallback(
     async (nextPreferences: Preferences) => {

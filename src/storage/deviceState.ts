@@ -7,6 +7,7 @@ import {
 import { matchLocale } from '@traction/core/locale';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { createMutex } from '../utils/mutex';
 import { createDeviceStore, type StorageFormat } from './store';
 
 const PREFERENCES_KEY = 'preferences';
@@ -30,7 +31,10 @@ export interface DeviceState {
   savePreferences(preferences: Preferences): Promise<void>;
   saveLogin(login: Login): Promise<void>;
   saveUser(user: User): Promise<void>;
+  /** Leaves the token in the keychain, so that it can be revoked once there is a connection. */
   clearLogin(): Promise<void>;
+  /** Removes `token` from the keychain, unless a later login has replaced it. */
+  removeToken(token: string): Promise<void>;
 }
 
 export async function loadDeviceState({
@@ -44,6 +48,7 @@ export async function loadDeviceState({
     store.read(LOGIN_KEY, LOGIN_FORMAT),
     tokenStorage.getToken(),
   ]);
+  const runExclusive = createMutex();
   const locale = matchLocale(system.getLanguageTag());
 
   return {
@@ -51,16 +56,18 @@ export async function loadDeviceState({
     // The iOS keychain outlives an uninstall, so a token alone is not a login.
     initialLogin: token && storedLogin ? { token, user: storedLogin.user } : null,
     savePreferences: value => store.write(PREFERENCES_KEY, PREFERENCES_FORMAT, value),
-    async saveLogin(login) {
-      // In this order, a kill between writes never pairs one account with another's token.
-      await store.remove(LOGIN_KEY);
-      await tokenStorage.setToken(login.token);
-      await store.write(LOGIN_KEY, LOGIN_FORMAT, { user: login.user });
-    },
+    saveLogin: login =>
+      runExclusive(async () => {
+        // In this order, a kill between writes never pairs one account with another's token.
+        await store.remove(LOGIN_KEY);
+        await tokenStorage.setToken(login.token);
+        await store.write(LOGIN_KEY, LOGIN_FORMAT, { user: login.user });
+      }),
     saveUser: user => store.write(LOGIN_KEY, LOGIN_FORMAT, { user }),
-    async clearLogin() {
-      await tokenStorage.clearToken();
-      await store.remove(LOGIN_KEY);
-    },
+    clearLogin: () => store.remove(LOGIN_KEY),
+    removeToken: revokedToken =>
+      runExclusive(async () => {
+        if ((await tokenStorage.getToken()) === revokedToken) await tokenStorage.clearToken();
+      }),
   };
 }

@@ -2,15 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDeleteAccount, useExportAccount } from '../../api/accounts';
+import { useExportWorkouts } from '../../api/sessions';
+import { useAsyncAction } from '../../utils/useAsyncAction';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { DeleteIcon } from '../icons/DeleteIcon';
 import { DownloadIcon } from '../icons/DownloadIcon';
+import { ListIcon } from '../icons/ListIcon';
 import { ListGroup, ListRow } from '../ListRow';
 
 /** Export and deletion, which a suspended account also keeps. */
 export function AccountDataRows(): ReactElement {
   const { t } = useTranslation();
   const accountExport = useExportAccount();
+  const workoutExport = useAsyncAction(useExportWorkouts());
   const deletion = useDeleteAccount();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const spinner = <ActivityIndicator aria-label={t('common.loading')} />;
@@ -25,7 +29,13 @@ export function AccountDataRows(): ReactElement {
           trailing={accountExport.isRunning ? spinner : null}
           onPress={() => accountExport.run()}
         />
-
+        <ListRow
+          icon={ListIcon}
+          title={t('settings.data.exportWorkouts')}
+          subtitle={t('settings.data.exportWorkoutsHint')}
+          trailing={workoutExport.isRunning ? spinner : null}
+          onPress={() => workoutExport.run()}
+        />
         <ListRow
           icon={DeleteIcon}
           color="destructive"

@@ -7,13 +7,7 @@ import { applyAlpha } from '../../theme';
 export function ParkIllustration(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox="0 0 360 220"
-      preserveAspectRatio="xMidYMax meet"
-    >
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 360 220">
       <Circle cx={180} cy={108} r={104} fill={applyAlpha(colors.action, 0.07)} />
       <Circle cx={180} cy={108} r={72} fill={applyAlpha(colors.action, 0.08)} />
       <Path

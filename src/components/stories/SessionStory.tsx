@@ -10,6 +10,8 @@ import { StoryPreview } from './StoryPreview';
 import { useStoryFigures } from './useStoryFigures';
 
 const MAX_BAR_COUNT = 5;
+// Puts holds and reps on one scale.
+const HOLD_SEC_PER_REP = 3;
 
 interface Props {
   sessionId: string;
@@ -32,14 +34,14 @@ export function SessionStory({ sessionId }: Props): ReactElement | null {
     const { totalReps, totalHoldSec } = computeTotals(sets);
     const count = totalReps || totalHoldSec;
     return {
-      count,
+      barLength: totalReps + totalHoldSec / HOLD_SEC_PER_REP,
       label: exercise?.name[locale] ?? '',
       value: t(totalReps > 0 ? 'common.reps' : 'common.seconds', { count }),
       color: exercise?.category ?? ('data' as const),
     };
   });
   const shownRows = rows.slice(0, MAX_BAR_COUNT);
-  const maxCount = Math.max(1, ...shownRows.map(({ count }) => count));
+  const maxLength = Math.max(...shownRows.map(({ barLength }) => barLength));
 
   return (
     <StoryPreview
@@ -52,7 +54,7 @@ export function SessionStory({ sessionId }: Props): ReactElement | null {
         title: session.title || t('stories.session'),
         artwork: {
           kind: 'bars',
-          bars: shownRows.map(row => ({ ...row, fraction: row.count / maxCount })),
+          bars: shownRows.map(row => ({ ...row, fraction: row.barLength / maxLength })),
         },
         mainFigure: buildVolume(computeTotals(session.sets)),
         figures: [

@@ -1,5 +1,5 @@
 import { useFonts } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import heavyFont from '../../../assets/fonts/Inter-ExtraBold.ttf';
@@ -27,6 +27,7 @@ export function StoryPreview({ story }: Props): ReactElement {
   const { sharing } = useServices();
   const { accent } = usePreferences().preferences;
   const bottomInset = useBottomInset();
+  const [scale, setScale] = useState(0);
   const fontProvider = useFonts(STORY_FONTS);
 
   // Drawing takes a few hundred milliseconds, so it repeats only when the content differs.
@@ -46,16 +47,23 @@ export function StoryPreview({ story }: Props): ReactElement {
 
   return (
     <Column $fill $gap={space.x4} style={{ paddingBottom: space.x3 + bottomInset }}>
-      <Frame>
+      <Column
+        $fill
+        $align="center"
+        $justify="center"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setScale(Math.min(layout.width / STORY_WIDTH, layout.height / STORY_HEIGHT))
+        }
+      >
         {base64Png !== null && (
           <Picture
             alt={describeStory(story)}
             aria-label={describeStory(story)}
-            resizeMode="contain"
+            style={{ width: STORY_WIDTH * scale, height: STORY_HEIGHT * scale }}
             source={{ uri: `data:image/png;base64,${base64Png}` }}
           />
         )}
-      </Frame>
+      </Column>
       <Button
         label={t('common.share')}
         icon={ShareIcon}
@@ -66,17 +74,8 @@ export function StoryPreview({ story }: Props): ReactElement {
   );
 }
 
-const Frame = styled.View`
-  flex: 1;
-  align-self: center;
-  max-width: 100%;
-  aspect-ratio: ${STORY_WIDTH / STORY_HEIGHT};
-  overflow: hidden;
+const Picture = styled.Image`
+  position: absolute;
   border-radius: ${radius.card}px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
-  background-color: ${({ theme }) => theme.colors.mediaBackground};
-`;
-
-const Picture = styled.Image`
-  flex: 1;
 `;

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const accounts: Translation<typeof english> = {
   signIn: {
-    title: 'La rue, c’est ta salle.',
+    title: 'La rue, c’est\u00a0ta\u00a0salle.',
     subtitle: 'Trouve les barres près de toi, note chaque série et fais classer tes figures.',
     apple: 'Continuer avec Apple',
     google: 'Continuer avec Google',
@@ -31,7 +31,7 @@ export const accounts: Translation<typeof english> = {
     goals: { title: 'Tu vises quoi\u00a0?', message: 'Choisis-en autant que tu veux.' },
     preferences: { title: 'À ton goût', message: 'Tu pourras tout changer dans les Réglages.' },
     permissions: {
-      title: 'Deux derniers réglages',
+      title: 'Pour finir',
       message: 'Les deux sont facultatifs\u00a0: Traction marche aussi sans.',
     },
   },

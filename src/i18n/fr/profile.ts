@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const profile: Translation<typeof english> = {
   eyebrow: 'Ta progression',
-  xpToNextLevel: 'Encore {{count, number}} XP pour le niveau {{level}}',
+  xpToNextLevel: 'Niveau\u00a0{{level}} dans {{count, number}}\u00a0XP',
   memberSince: 'Depuis {{date}}',
   share: 'Partager mon profil',
   moderation: 'Modération',
