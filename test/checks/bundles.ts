@@ -52,14 +52,17 @@ function compileBundle(bundlePath: string): number {
   return statSync(bytecodePath).size;
 }
 
-/** Metro writes one `__d(` call per module, in the order of the source map's last sources. */
+/** Metro's source map has one section per module. */
 function listModules(bundlePath: string): BundledModule[] {
-  const { sources }: { sources: string[] } = JSON.parse(readText(`${bundlePath}.map`));
-  const [, ...definitions] = readText(bundlePath).split(/^__d\(/m);
-  return sources.slice(-definitions.length).map((source, index) => ({
-    path: relative(ROOT_DIRECTORY, source),
-    sizeBytes: Buffer.byteLength(definitions[index]),
-  }));
+  const { sections } = JSON.parse(readText(`${bundlePath}.map`));
+  const lines = readText(bundlePath).split('\n');
+  return sections.map(({ offset, map }, index) => {
+    const moduleLines = lines.slice(offset.line, sections[index + 1]?.offset.line);
+    return {
+      path: relative(ROOT_DIRECTORY, map.sources[0]),
+      sizeBytes: Buffer.byteLength(moduleLines.join('\n')),
+    };
+  });
 }
 
 function getPackageName(path: string): string {

@@ -5,34 +5,41 @@ import type {
   GoogleStoreVerifier,
   VerifiedPurchase,
 } from '../../../server/src/billing/storeVerifier';
-import { decodeSandboxReceipt } from '../../sandboxReceipt';
+import { decodeSandboxReceipt, type SandboxPurchase } from '../../sandboxReceipt';
 import type { StandIn } from './standIn';
 
 interface BillingStandIn extends StandIn<BillingAdapters> {
   acknowledgedPurchaseIds: Set<string>;
 }
 
+function parseReceipt(receipt: string): SandboxPurchase {
+  try {
+    return decodeSandboxReceipt(receipt);
+  } catch (cause) {
+    throw new RefusalError(billingRefusals.invalidReceipt, { cause });
+  }
+}
+
 /** Accepts the sandbox store's receipts. A sandbox notice's payload is a receipt. */
 export function createBillingStandIn(): BillingStandIn {
+  const purchasesById = new Map<string, SandboxPurchase>();
   const acknowledgedPurchaseIds = new Set<string>();
 
   function createVerifier(store: AppStore): GoogleStoreVerifier {
     async function verifyReceipt(receipt: string): Promise<VerifiedPurchase> {
-      try {
-        const purchase = decodeSandboxReceipt(receipt);
-        return {
-          ...purchase,
-          store,
-          subscriptionId: purchase.purchaseId,
-          graceExpiresAt: null,
-          isRevoked: false,
-          replacedPurchaseId: null,
-          needsAcknowledgement:
-            store === 'google' && !acknowledgedPurchaseIds.has(purchase.purchaseId),
-        };
-      } catch (cause) {
-        throw new RefusalError(billingRefusals.invalidReceipt, { cause });
-      }
+      // As on Play, the id of a known purchase also serves as its receipt.
+      const purchase = purchasesById.get(receipt) ?? parseReceipt(receipt);
+      purchasesById.set(purchase.purchaseId, purchase);
+      return {
+        ...purchase,
+        store,
+        subscriptionId: purchase.purchaseId,
+        graceExpiresAt: null,
+        isRevoked: false,
+        replacedPurchaseId: null,
+        needsAcknowledgement:
+          store === 'google' && !acknowledgedPurchaseIds.has(purchase.purchaseId),
+      };
     }
 
     return {

@@ -7,7 +7,7 @@ import { BrandMark } from '../BrandMark';
 import { Card } from '../Card';
 import { BoltIcon } from '../icons/BoltIcon';
 import { FilterIcon } from '../icons/FilterIcon';
-import { ShieldIcon } from '../icons/ShieldIcon';
+import { StarIcon } from '../icons/StarIcon';
 import { TrendIcon } from '../icons/TrendIcon';
 import { IconTile } from '../IconTile';
 import { Column, Divider, Row } from '../Layout';
@@ -17,7 +17,7 @@ const BENEFITS = [
   { name: 'filters', icon: FilterIcon },
   { name: 'trends', icon: TrendIcon },
   { name: 'earlyAccess', icon: BoltIcon },
-  { name: 'badge', icon: ShieldIcon },
+  { name: 'badge', icon: StarIcon },
 ] as const;
 
 interface Props {

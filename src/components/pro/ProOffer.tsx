@@ -90,16 +90,17 @@ export function ProOffer(): ReactElement {
           action={{ label: t('common.retry'), onPress: () => void plansQuery.refetch() }}
         />
       )}
-      <Text variant="caption" color="quiet" align="center">
-        {t('pro.renewalTerms', { store: t(`pro.stores.${billing.store}`) })}
-      </Text>
       <Button
         label={t('pro.restore')}
-        variant="secondary"
+        variant="plain"
+        isCompact
         isLoading={state === 'restoring'}
         disabled={state !== 'idle'}
         onPress={restorePurchases}
       />
+      <Text variant="caption" color="quiet" align="center">
+        {t('pro.renewalTerms', { store: t(`pro.stores.${billing.store}`) })}
+      </Text>
       <PaywallLegalLinks />
     </ScrollScreen>
   );

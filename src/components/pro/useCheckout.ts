@@ -24,7 +24,7 @@ export function useCheckout(): Checkout {
   const { t } = useTranslation();
   const { billing } = useServices();
   const { id: userId } = useUser();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, hideToast } = useToast();
   const submitPurchase = useSubmitPurchase();
   const [state, setState] = useState<CheckoutState>('idle');
 
@@ -52,6 +52,7 @@ export function useCheckout(): Checkout {
     busyState: CheckoutState,
     operation: () => Promise<CheckoutState>,
   ): void {
+    hideToast();
     setState(busyState);
     operation().then(setState, () => {
       setState('idle');

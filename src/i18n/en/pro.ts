@@ -2,15 +2,15 @@ export const pro = {
   title: 'Traction Pro',
   summary: 'Advanced filters, trends and early access',
   activeUntil: 'Active until {{date}}',
-  headline: 'Get more from every session',
+  headline: 'Get more from every workout',
   activeHeadline: 'You’re Pro',
   benefits: {
     filters: { title: 'Advanced filters', detail: 'Minimum rating, verified only, has photos' },
     trends: { title: 'Trends for every exercise', detail: 'See your reps, holds and loads climb' },
     earlyAccess: { title: 'Early access', detail: 'Try new features before everyone else' },
-    badge: { title: 'The Pro badge', detail: 'Beside your name, in the feed and on every board' },
+    badge: { title: 'The Pro badge', detail: 'Beside your name, everywhere' },
   },
-  monthlyRecapDetail: 'New features first, starting with your monthly recap',
+  monthlyRecapDetail: 'Starting with your monthly recap',
   choosePlan: 'Choose your plan',
   plans: {
     yearly: { title: 'Yearly', price: '{{price}} a year' },

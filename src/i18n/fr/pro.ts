@@ -14,9 +14,9 @@ export const pro: Translation<typeof english> = {
       detail: 'Vois grimper tes reps, tes tenues et ton lest',
     },
     earlyAccess: { title: 'Avant-premières', detail: 'Teste les nouveautés avant tout le monde' },
-    badge: { title: 'Le badge Pro', detail: 'À côté de ton nom, dans le fil et les classements' },
+    badge: { title: 'Le badge Pro', detail: 'Partout à côté de ton nom' },
   },
-  monthlyRecapDetail: 'Les nouveautés d’abord, à commencer par ton récap du mois',
+  monthlyRecapDetail: 'À commencer par ton récap du mois',
   choosePlan: 'Choisis ta formule',
   plans: {
     yearly: { title: 'Annuel', price: '{{price}} par an' },
@@ -32,7 +32,7 @@ export const pro: Translation<typeof english> = {
   manage: 'Gérer mon abonnement',
   managedElsewhere:
     'Cet abonnement est facturé sur ton compte {{store}}. C’est là que tu peux le modifier ou le résilier.',
-  terms: 'Conditions d’utilisation',
+  terms: 'Conditions',
   privacy: 'Confidentialité',
   welcome: 'Bienvenue dans Traction Pro\u00a0!',
   nothingToRestore: 'Aucun abonnement actif sur ce compte {{store}}.',
