@@ -64,6 +64,7 @@ function getText(tags: OsmTags, key: string): string {
 function getValues(tags: OsmTags, key: string): string[] {
   if (!tags[key]) return [];
   return getText(tags, key)
+    .normalize('NFKC')
     .toLowerCase()
     .split(/[;,]/)
     .map(value => value.trim().replace(/[ -]/g, '_'))

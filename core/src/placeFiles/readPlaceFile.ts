@@ -1,13 +1,13 @@
 import { readDataEsCsv } from './dataEs';
 import { readGeoJson } from './geoJson';
 import { readOverpassJson } from './overpass';
-import { PlaceFileError, type PlaceFile } from './placeFile';
+import { cleanText, PlaceFileError, type PlaceFile } from './placeFile';
 
 function parseJson(text: string): object {
   try {
     return JSON.parse(text) as object;
   } catch (cause) {
-    throw new PlaceFileError(`Invalid JSON: ${(cause as Error).message}.`, { cause });
+    throw new PlaceFileError(`Invalid JSON: ${cleanText((cause as Error).message)}.`, { cause });
   }
 }
 

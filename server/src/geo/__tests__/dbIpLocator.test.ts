@@ -20,3 +20,9 @@ test.each(['127.0.0.1', '10.1.2.3', '::1', 'unknown'])(
     expect(await locator.locateAddress(address)).toBeNull();
   },
 );
+
+test('gives each of two concurrent lookups its own result', async () => {
+  const positions = await Promise.all(['90.63.250.1', '10.1.2.3'].map(locator.locateAddress));
+
+  expect(positions).toEqual([expect.objectContaining({ lat: expect.any(Number) }), null]);
+});
