@@ -115,3 +115,18 @@ test('Publishing again after a lost response creates one event', async ({ server
   await expect(phone.getButton('Edit event')).toBeVisible();
   expect((await organizer.call(eventRoutes.listJoinedEvents)).items).toHaveLength(1);
 });
+
+test('An event created from a place is listed on that place', async ({ server, openPhone }) => {
+  const place = await server.insertPlace();
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openLink(`places/${place.id}`);
+  await phone.openTab('Events');
+
+  await phone.tapButton('Create an event');
+  await phone.page.getByLabel('Title').fill('Morning dips');
+  await phone.tapButton('Publish event');
+  await expect(phone.getButton('Edit event')).toBeVisible();
+  await phone.tapButton('Back');
+
+  await expect(phone.page.getByRole('button', { name: /Morning dips/ })).toBeVisible();
+});

@@ -109,6 +109,12 @@ defineScreenshotTour('events', async tour => {
   await capture(phone, 'list-joined-offline');
   await phone.setOffline(false);
 
+  await phone.openLink(`places/${world.homePark.id}`);
+  await phone.page.getByRole('tab', { name: t('places.tabs.reviews') }).waitFor();
+  await phone.openTab(t('places.tabs.events'));
+  await phone.getButton(t('events.create')).scrollIntoViewIfNeeded();
+  await capture(phone, 'place');
+
   await captureEventStates(phone, events, tour);
   await captureInbox(phone, events, tour);
 

@@ -2,7 +2,6 @@ import { eventRoutes } from '@traction/core/api/events';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/hooks';
-import { useAccount } from '../../context/AccountContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { space } from '../../theme';
 import { Button } from '../Button';
@@ -17,33 +16,16 @@ interface Props {
   placeId: string;
 }
 
-/** The upcoming events of a place, as a section of its screen. */
+/** The upcoming events of a place, as a section of its screen. Requires an account. */
 export function PlaceEvents({ placeId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isGuest = useAccount().userId === null;
-  const query = useApiList(
-    eventRoutes.listPlaceEvents,
-    { params: { id: placeId }, query: {} },
-    { enabled: !isGuest },
-  );
+  const query = useApiList(eventRoutes.listPlaceEvents, { params: { id: placeId }, query: {} });
   const createAction = {
     label: t('events.create'),
     onPress: () => navigation.navigate('EventForm', { placeId }),
   };
 
-  if (isGuest) {
-    return (
-      <EmptyState
-        icon={CalendarIcon}
-        title={t('events.place.guestTitle')}
-        action={{
-          label: t('common.guest.action'),
-          onPress: () => navigation.navigate('SignInPrompt'),
-        }}
-      />
-    );
-  }
   return (
     <QueryView query={query} skeletonHeights={[160]}>
       {({ items }) =>

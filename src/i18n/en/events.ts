@@ -43,7 +43,6 @@ export const events = {
   place: {
     emptyTitle: 'No events here yet',
     emptyMessage: 'Set a time and train with the locals.',
-    guestTitle: 'Sign in to see the events here',
     showMore: 'Show more',
   },
   unavailable: {

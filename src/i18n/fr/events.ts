@@ -46,7 +46,6 @@ export const events: Translation<typeof english> = {
   place: {
     emptyTitle: 'Pas encore d’événement ici',
     emptyMessage: 'Fixe un rendez-vous et entraîne-toi avec les habitués.',
-    guestTitle: 'Connecte-toi pour voir les événements',
     showMore: 'Afficher plus',
   },
   unavailable: {
