@@ -1,5 +1,6 @@
 import { sessionRoutes } from '@traction/core/api/sessions';
 import { findCatalogExercise } from '@traction/core/catalog/exercises';
+import { HOUR_MS } from '@traction/core/duration';
 import { buildSession, buildSets, getTimeDaysAgo } from '../support/sessions';
 import { defineScreenshotTour } from '../support/screenshots';
 
@@ -99,10 +100,11 @@ defineScreenshotTour('workout', async tour => {
   await tapLabel('workout.live.finish');
   await captureScreen('finish');
   await tapLabel('common.close');
-  await phone.page.clock.setSystemTime(Date.now() + 14 * 3_600_000);
+  await phone.page.clock.setSystemTime(Date.now() + 14 * HOUR_MS);
   await tapLabel('workout.live.finish');
   await captureScreen('forgotten');
   await phone.tapButton(new RegExp(`^${t('workout.finish.endAt', { time: '' })}`));
+  await phone.getText(t('workout.summary.eyebrow')).waitFor();
   await captureScreen('summary');
 });
 

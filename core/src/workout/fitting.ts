@@ -39,7 +39,8 @@ const CATEGORY_MOVEMENTS: Record<Category, Movement> = {
 // Distances are in difficulty levels. A harder exercise may be out of reach, so it counts double.
 const HARDER_LEVEL_DISTANCE = 2;
 const OTHER_UNIT_DISTANCE = 2.5;
-const NO_EQUIPMENT_DISTANCE = 1.5;
+const OTHER_CATEGORY_DISTANCE = 1.5;
+const NO_EQUIPMENT_DISTANCE = 2.5;
 
 /** An automatic swap is never harder than the original by more than this many levels. */
 export const MAX_DIFFICULTY_INCREASE = 1;
@@ -63,6 +64,7 @@ function getDistance(original: Exercise, candidate: Exercise): number {
   return (
     (levelGap > 0 ? levelGap * HARDER_LEVEL_DISTANCE : -levelGap) +
     (candidate.unit === original.unit ? 0 : OTHER_UNIT_DISTANCE) +
+    (candidate.category === original.category ? 0 : OTHER_CATEGORY_DISTANCE) +
     (dropsEquipment ? NO_EQUIPMENT_DISTANCE : 0)
   );
 }

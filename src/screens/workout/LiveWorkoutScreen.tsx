@@ -18,6 +18,7 @@ import { useAddExercise } from '../../components/workout/useAddExercise';
 import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
+import { useTraining } from '../../context/TrainingContext';
 import { useLiveWorkout, useWorkoutStore } from '../../context/WorkoutContext';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -37,6 +38,7 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
   const { top, left, right } = useSafeAreaInsets();
   const { user } = useAuth();
   const { showError, hideToast } = useToast();
+  const { saveLoad } = useTraining();
   const store = useWorkoutStore();
   const workout = useLiveWorkout();
   const addExercise = useAddExercise();
@@ -47,16 +49,25 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
   // The workout has just ended, and the navigation away from this screen follows.
   if (!workout) return <Page />;
 
-  const { id: workoutId, timer } = workout;
+  const { id: workoutId, entries, timer } = workout;
   const menuEntry = findEntry(workout, menuEntryId);
   const holdEntry = timer?.kind === 'hold' ? findEntry(workout, timer.entryId) : undefined;
   const hasSets = countSets(workout) > 0;
   const closeSheet = () => setOpenSheet(null);
 
+  /** Covers the sets that a circuit logged by itself. */
+  async function saveLatestLoads(): Promise<void> {
+    for (const { exerciseId, sets } of entries) {
+      const lastSet = sets.at(-1);
+      if (lastSet) await saveLoad(exerciseId, lastSet.loadKg);
+    }
+  }
+
   async function finishWorkout(title: string, endedAtMs: number): Promise<void> {
     try {
       await store.updateWorkout(workoutId, current => ({ ...current, title }));
       await store.finishWorkout(endedAtMs);
+      saveLatestLoads().catch(showError);
       hideToast();
       navigation.replace('WorkoutSummary', { sessionId: workoutId, previousXp: user?.xp ?? 0 });
     } catch (error) {

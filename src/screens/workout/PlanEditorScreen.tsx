@@ -54,7 +54,11 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
   function removeDay(dayIndex: number): void {
     const removedDay = getValues(`days.${dayIndex}`);
     days.remove(dayIndex);
-    const restoreDay = () => days.insert(dayIndex, removedDay, { shouldFocus: false });
+    function restoreDay(): void {
+      if (getValues('days').length < MAX_PLAN_DAY_COUNT) {
+        days.insert(dayIndex, removedDay, { shouldFocus: false });
+      }
+    }
     showToast({
       tone: 'info',
       message: t('training.planEditor.dayRemoved'),

@@ -73,6 +73,7 @@ describe('fitPlanDay', () => {
   it.each([
     ['ring-dip', ['bars'], 'straight-bar-dip'],
     ['ring-row', ['bars'], 'row'],
+    ['ring-push-up', ['bars'], 'diamond-push-up'],
     ['pull-up', ['rings'], 'ring-pull-up'],
     ['l-sit', ['dips'], 'parallel-bar-l-sit'],
     ['muscle-up', ['wallbars'], 'wall-bar-pull-up'],

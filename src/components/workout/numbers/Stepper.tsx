@@ -88,7 +88,7 @@ export function Stepper({
 
 const Container = styled(Row)`
   flex-grow: 1;
-  min-width: 156px;
+  min-width: 140px;
   border-radius: ${radius.button}px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
   background-color: ${({ theme }) => theme.colors.raised};
