@@ -56,7 +56,7 @@ function createGridImage(color: string): ImageData {
   const context = new OffscreenCanvas(GRID_SPACING, GRID_SPACING).getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
   context.fillStyle = color;
-  context.fillRect(7, 7, 1.5, 1.5);
+  context.fillRect(7, 7, 1, 1);
   return context.getImageData(0, 0, GRID_SPACING, GRID_SPACING);
 }
 
@@ -80,7 +80,7 @@ export function showBaseMap(map: LibreMap, colors: MapColors): () => void {
   // Offline, the labels stay as they are, like the tiles of a real map.
   const loadLayers = () => void Promise.allSettled([loadCountries(), loadTowns()]);
   const subscriptions = [
-    map.on('style.load', () => map.addImage(GRID_IMAGE_ID, createGridImage(colors.street))),
+    map.on('style.load', () => map.addImage(GRID_IMAGE_ID, createGridImage(colors.border))),
     map.on('style.load', loadLayers),
     map.on('moveend', loadLayers),
   ];

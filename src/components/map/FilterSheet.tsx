@@ -97,8 +97,9 @@ export function FilterSheet({ controls }: { controls: FilterControls }): ReactEl
   );
 }
 
-// A pill's touch target is taller than its body, which already spaces the lines.
+// A pill's touch target is taller than its body, which adds to the gap between lines.
 const Pills = styled(Row)`
+  row-gap: ${space.x1}px;
   column-gap: ${space.x2}px;
   margin: -${space.x1}px 0;
 `;

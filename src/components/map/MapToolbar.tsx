@@ -42,6 +42,7 @@ export function MapToolbar({ search, filterControls }: Props): ReactElement {
             value={search.text}
             onChangeText={search.setText}
             onFocus={search.openSearch}
+            maxFontSizeMultiplier={1.3}
           />
         </Column>
         {!search.isOpen && (

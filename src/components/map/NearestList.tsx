@@ -96,8 +96,10 @@ function Notice({ title, message, children }: NoticeProps): ReactElement {
   return (
     <Column $gap={space.x2}>
       <Column $gap={2}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="quiet">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
           {message}
         </Text>
       </Column>

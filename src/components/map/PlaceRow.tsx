@@ -44,7 +44,7 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
         />
         <Column $fill $gap={space.x1}>
           <Row $gap={space.x2} $align="flex-start">
-            <Text variant="bodyStrong" numberOfLines={2} fill>
+            <Text variant="bodyStrong" numberOfLines={3} fill>
               {name}
             </Text>
             {rating !== null && (
@@ -58,7 +58,7 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
           </Row>
           <Details $wrap $justify="space-between">
             <Text variant="caption" color="quiet" tabular>
-              {location || t(`common.placeTypes.${place.type}`)}
+              {location}
             </Text>
             {isPending && <Tag label={t('map.pending')} color="notice" />}
             {place.equipment.length > 0 && (

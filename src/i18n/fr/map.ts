@@ -12,7 +12,7 @@ export const map: Translation<typeof english> = {
   locationUnavailable: 'Ta position est introuvable. Réessaie en extérieur.',
   refreshFailed: 'La carte n’a pas pu être actualisée',
   search: {
-    label: 'Cherche un spot, une ville',
+    label: 'Un spot, une ville',
     towns: 'Villes',
     places: 'Parcs et salles',
     hintTitle: 'Où veux-tu t’entraîner\u00a0?',

@@ -16,6 +16,7 @@ import { MapStatus } from '../../components/map/MapStatus';
 import { MapToolbar } from '../../components/map/MapToolbar';
 import { NearestList } from '../../components/map/NearestList';
 import { SearchResultList } from '../../components/map/SearchResultList';
+import { ToolbarBackdrop } from '../../components/map/ToolbarBackdrop';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapFilters } from '../../components/map/useMapFilters';
 import { useMapMarkers } from '../../components/map/useMapMarkers';
@@ -113,6 +114,7 @@ function RestoredMap({ savedState }: { savedState: MapState }): ReactElement {
           onViewportChange={setViewport}
         />
       </MapArea>
+      <ToolbarBackdrop />
       <Overlay
         $isOpaque={search.isOpen}
         pointerEvents={search.isOpen ? 'auto' : 'box-none'}
