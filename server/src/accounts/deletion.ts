@@ -8,6 +8,7 @@ export async function deleteAccount({ db, callers }: Context, userId: string): P
   await runTransaction(db, async transaction => {
     await cancelEventsByOrganizer(transaction, userId);
     await enqueueAppleTokenRevocation(transaction, userId);
+    await transaction.deleteFrom('moderationLog').where('targetId', '=', userId).execute();
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
   });
   callers.evictUser(userId);

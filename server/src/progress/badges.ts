@@ -4,7 +4,7 @@ import { BADGE_METRICS, BADGES, type BadgeSubject } from '@traction/core/badges'
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
 import type { Caller } from '../auth/caller';
 import type { Database } from '../database/connection';
-import { upsertActivity } from '../feed/activities';
+import { deleteActivity, upsertActivity } from '../feed/activities';
 import { isNotBlocked } from '../users/athlete';
 import { measureSubject, type MetricValues } from './badgeMetrics';
 
@@ -34,6 +34,25 @@ export async function awardBadges(
       details: { badge: { code } },
     });
   }
+}
+
+/** Takes back the record badges whose target `userId` no longer reaches, with their cards. */
+export async function revokeRecordBadges(transaction: Database, userId: string): Promise<void> {
+  const values = await measureSubject(transaction, userId, 'record');
+  const lostBadges = BADGES.filter(({ metric, target }) => (values[metric] ?? target) < target);
+  if (lostBadges.length === 0) return;
+
+  const deletedBadges = await transaction
+    .deleteFrom('badges')
+    .where('earnedBy', '=', userId)
+    .where(
+      'code',
+      'in',
+      lostBadges.map(({ code }) => code),
+    )
+    .returning('id')
+    .execute();
+  for (const { id } of deletedBadges) await deleteActivity(transaction, 'badge', id);
 }
 
 async function measureAllSubjects(db: Database, userId: string): Promise<MetricValues> {

@@ -6,6 +6,7 @@ import { useUser } from '../../context/AuthContext';
 import { useTraining } from '../../context/TrainingContext';
 import { useSessionEntry } from '../../context/useHistoryEntries';
 import { useFormatters } from '../../i18n/format';
+import { useSessionTitle } from '../history/useSessionTitle';
 import { StoryPreview } from './StoryPreview';
 import { useStoryFigures } from './useStoryFigures';
 
@@ -24,6 +25,7 @@ export function SessionStory({ sessionId }: Props): ReactElement | null {
   const { buildCount, buildDuration, buildVolume } = useStoryFigures();
   const { displayName } = useUser();
   const { getExercise } = useTraining();
+  const getSessionTitle = useSessionTitle();
   const entry = useSessionEntry(sessionId);
   if (!entry) return null;
 
@@ -51,7 +53,7 @@ export function SessionStory({ sessionId }: Props): ReactElement | null {
           bestCount > 0
             ? t('stories.newBests', { count: bestCount })
             : formatDate(session.startedAt, 'weekdayDate', session.utcOffsetMin),
-        title: session.title || t('stories.session'),
+        title: session.title || session.planId ? getSessionTitle(session) : t('stories.session'),
         artwork: {
           kind: 'bars',
           bars: shownRows.map(row => ({ ...row, fraction: row.barLength / maxLength })),
