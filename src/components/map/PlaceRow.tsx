@@ -57,9 +57,11 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
             )}
           </Row>
           <Details $wrap $justify="space-between">
-            <Text variant="caption" color="quiet" tabular>
-              {location}
-            </Text>
+            {location !== '' && (
+              <Text variant="caption" color="quiet" tabular>
+                {location}
+              </Text>
+            )}
             {isPending && <Tag label={t('map.pending')} color="notice" />}
             {place.equipment.length > 0 && (
               <Row role="img" aria-label={equipmentLabel} $gap={space.x2}>
