@@ -124,3 +124,46 @@ test('meeting a ladder target in two workouts suggests the next step, offline', 
   await expect(phone.page.getByRole('button', { name: /Knee push-up.*Completed/ })).toBeVisible();
   await expect(phone.page.getByRole('button', { name: /Push-up.*You are here/ })).toBeVisible();
 });
+
+test('a past workout can be shared and repeated offline', async ({ server, openPhone }) => {
+  const athlete = await server.createAthlete();
+  await saveServerSession(athlete, buildSession({ title: 'Pull day' }));
+  const phone = await openPhone({ athlete });
+  await openHistory(phone);
+  await phone.tapButton('Monday, March 2, 1 workout');
+  await phone.setOffline(true);
+
+  await phone.tapButton('Share');
+  await expect(phone.getText('Your story')).toBeVisible();
+  await phone.tapButton('Back');
+  await phone.tapButton('Repeat this workout');
+
+  await expect(phone.page.getByRole('button', { name: 'Log set 1' })).toBeVisible();
+});
+
+test('the monthly recap opens after a purchase, and so do the trends', async ({
+  server,
+  openPhone,
+}) => {
+  const athlete = await server.createAthlete();
+  await saveServerSession(athlete, buildSession({ sets: buildSets('dip', [5, 4]) }));
+  await saveServerSession(
+    athlete,
+    buildSession({ startedAt: '2026-03-09', sets: buildSets('dip', [7]) }),
+  );
+  const phone = await openPhone({ athlete });
+  await openHistory(phone);
+
+  await tapRow(phone, 'Monthly recap');
+  await tapRow(phone, /^Subscribe for/);
+  await expect(phone.getText('Your story')).toBeVisible();
+  await phone.tapButton('Back');
+
+  await tapRow(phone, 'Exercise trends');
+  await tapRow(phone, /^Dip/);
+  await phone.tapButton('Show all time');
+  const chart = phone.page.getByRole('img', { name: 'Best set: from 5 reps to 7 reps' });
+  await chart.click({ position: { x: 80, y: 60 } });
+  // Once in the list, and once in the reading of the selected point.
+  await expect(phone.getText(/^9 reps$/)).toHaveCount(2);
+});

@@ -79,6 +79,7 @@ async function captureImportScreens(phone, { capture, t }) {
   await capture(phone, 'import-match');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('workoutImport.start', { count: 3 }));
+  await phone.getText(t('workoutImport.doneMessage')).waitFor();
   await capture(phone, 'import-done');
   await phone.tapButton(t('common.done'));
   await capture(phone, 'month-offline');
@@ -104,6 +105,7 @@ defineScreenshotTour('history', async tour => {
   await server.grantPro(world.athlete.id);
   const phone = await openPhone({ athlete: world.athlete });
   await phone.openTab(t('common.tabs.workout'));
+  await capture(phone, 'workout-streak');
   await scrollToText(phone, t('history.cards.lastWorkout'), 'center');
   await capture(phone, 'workout-tiles');
   await captureSessionScreens(phone, tour);

@@ -71,7 +71,7 @@ export function TrendChart({
         />
         {isSelected && <Circle cx={x} cy={y} r={9} color={applyAlpha(dotColor, 0.3)} />}
         {(isBest || isSelected || columnWidth >= MIN_DOT_SPACING) && (
-          <Circle cx={x} cy={y} r={4} color={dotColor} />
+          <Circle cx={x} cy={y} r={isBest ? 5.5 : 3} color={dotColor} />
         )}
       </Group>
     );

@@ -121,7 +121,7 @@ const Action = styled.View`
 `;
 
 const SetNumber = styled(Text)`
-  min-width: 16px;
+  min-width: 28px;
 `;
 
 const rowStyle = css`

@@ -15,7 +15,9 @@ import { TrendChartCard } from '../../components/history/trends/TrendChartCard';
 import { TrendRow } from '../../components/history/trends/TrendRow';
 import { useToday } from '../../components/history/useToday';
 import { CalendarIcon } from '../../components/icons/CalendarIcon';
-import { Column, Row } from '../../components/Layout';
+import { TrophyIcon } from '../../components/icons/TrophyIcon';
+import { IconTile } from '../../components/IconTile';
+import { Column, Divider, Row } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Metric } from '../../components/Metric';
 import { Screen, ScrollScreen } from '../../components/Screen';
@@ -61,8 +63,14 @@ function TrendList({ trend, bestSet }: TrendListProps): ReactElement {
   const header = (
     <Column $gap={space.x3}>
       <Card>
+        <Row $gap={space.x3}>
+          <IconTile icon={TrophyIcon} color="record" />
+          <Column $fill>
+            <Metric label={t('history.session.best')} value={formatSet(bestSet)} color="record" />
+          </Column>
+        </Row>
+        <Divider />
         <Row $gap={space.x3} $wrap>
-          <Metric label={t('history.session.best')} value={formatSet(bestSet)} color="record" />
           <Metric
             label={t('history.trends.recentTotal', { count: PERIOD_DAYS.month })}
             value={formatValue(monthTotal)}
