@@ -5,6 +5,7 @@ import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
+import { awardBadges } from '../progress/badges';
 import { assertUpcoming, lockEvent } from './access';
 import { getEvent } from './detail';
 
@@ -42,6 +43,7 @@ export async function joinEvent(
     if (countFreeSeats(event) === 0) throw new RefusalError(eventRefusals.full);
     await transaction.insertInto('eventAttendees').values(key).execute();
     await deleteSeatAlert(transaction, key);
+    await awardBadges(transaction, caller.userId, 'event');
   });
   return getEvent(context, caller, eventId);
 }

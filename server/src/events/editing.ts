@@ -11,6 +11,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
 import { lockApprovedPlace } from '../places/visibility';
+import { awardBadges } from '../progress/badges';
 import { assertOrganizer, assertUpcoming, lockEvent } from './access';
 import { getEvent } from './detail';
 import { notifyAttendees } from './notifyAttendees';
@@ -45,6 +46,7 @@ export async function createEvent(
       .executeTakeFirst();
     if (insertedRow) {
       await transaction.insertInto('eventAttendees').values({ eventId: id, userId }).execute();
+      await awardBadges(transaction, userId, 'event');
     } else {
       assertOrganizer(caller, await lockEvent(transaction, caller, id));
     }
