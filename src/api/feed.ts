@@ -1,6 +1,7 @@
 import {
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -29,13 +30,29 @@ export const ACTIVITY_QUERY_KEYS = ACTIVITY_ROUTES.map(route => buildQueryKey(ro
 
 export type ActivityQuery = UseInfiniteQueryResult<{ items: Activity[] }>;
 
+/** Drops the deep pages, which a refetch would request one by one, and marks the rest stale. */
+function expireFeed(queryClient: QueryClient, scope: FeedScope): void {
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    { queryKey: buildQueryKey(feedRoutes.listFeed, { query: { scope } }) },
+    data =>
+      data && {
+        pages: data.pages.slice(0, OFFLINE_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, OFFLINE_PAGE_COUNT),
+      },
+    { updatedAt: 0 },
+  );
+}
+
 export function useFeed(scope: FeedScope): ActivityQuery {
   const queryClient = useQueryClient();
-  const input = { query: { scope } };
-  const feed = useApiList(feedRoutes.listFeed, input, {
-    persistence: 'pinned',
-    staleTimeMs: FEED_STALE_TIME_MS,
-  });
+  const feed = useApiList(
+    feedRoutes.listFeed,
+    { query: { scope } },
+    {
+      persistence: 'pinned',
+      staleTimeMs: FEED_STALE_TIME_MS,
+    },
+  );
 
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = feed;
   const itemCount = data?.items.length ?? 0;
@@ -45,16 +62,11 @@ export function useFeed(scope: FeedScope): ActivityQuery {
     if (needsOfflineItems) void fetchNextPage();
   }, [needsOfflineItems, fetchNextPage]);
 
-  /** A refresh starts from the top, so it drops the deep pages instead of fetching each again. */
+  // A feed that is not mounted has no subscriptions, so it must be fetched again when it returns.
+  useEffect(() => () => expireFeed(queryClient, scope), [queryClient, scope]);
+
   function refetchFirstPages() {
-    queryClient.setQueriesData<InfiniteData<unknown>>(
-      { queryKey: buildQueryKey(feedRoutes.listFeed, input) },
-      cached =>
-        cached && {
-          pages: cached.pages.slice(0, OFFLINE_PAGE_COUNT),
-          pageParams: cached.pageParams.slice(0, OFFLINE_PAGE_COUNT),
-        },
-    );
+    expireFeed(queryClient, scope);
     return feed.refetch();
   }
 

@@ -11,13 +11,22 @@ async function scrollDown({ page }, distance) {
 
 defineScreenshotTour('feed', async ({ server, world, openPhone, capture, t }) => {
   const [friend] = world.otherAthletes;
+  await insertActivity(server, friend, {
+    kind: 'badge',
+    details: JSON.stringify({ badge: { code: 'followers_10' } }),
+  });
+  await insertActivity(server, friend, {
+    kind: 'record',
+    placeId: world.homePark.id,
+    details: JSON.stringify({ record: { skillId: 'muscle-up', value: 14, tier: 'Platinum' } }),
+  });
   await insertActivity(server, friend, { kind: 'checkin', placeId: world.homePark.id });
   const phone = await openPhone({ athlete: world.athlete });
   const reactionsButton = phone.getButton(t('feed.reactions.showAthletes')).first();
   await phone.openTab(t('common.tabs.feed'));
   await reactionsButton.waitFor();
   await capture(phone, 'friends');
-  await scrollDown(phone, 500);
+  await scrollDown(phone, 260);
   await capture(phone, 'friends-scrolled');
 
   await phone.tapButton(t('feed.ownActivity'));
@@ -134,6 +143,7 @@ defineScreenshotTour('safety', async ({ server, world, openPhone, capture, t }) 
   await capture(phone, 'blocked');
   await unblockButton.click();
   await phone.getText(t('safety.block.emptyTitle')).waitFor();
+  await phone.getText(reporter.user.displayName).waitFor({ state: 'hidden' });
   await capture(phone, 'blocked-empty');
 
   await phone.openLink('moderation');
@@ -153,6 +163,7 @@ defineScreenshotTour('safety', async ({ server, world, openPhone, capture, t }) 
 
   await phone.tapButton(t('safety.suspension.listTitle'));
   await phone.getButton(t('safety.suspension.lift')).waitFor();
+  await phone.getText(t('safety.queue.takenDown')).waitFor({ state: 'hidden' });
   await capture(phone, 'suspensions');
   await phone.tapButton(t('safety.suspension.lift'));
   await capture(phone, 'lift');

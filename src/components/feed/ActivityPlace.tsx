@@ -54,6 +54,7 @@ const Line = styled(Touchable)`
   align-items: center;
   gap: 6px;
   margin: -${space.x2}px 0;
+  padding: ${space.x2}px 0;
 `;
 
 const Tile = styled(Touchable)`

@@ -32,13 +32,13 @@ export function RecordSummary({ recordId, record: { skillId, value, tier } }: Pr
       <Row $gap={space.x3}>
         <TierEmblem tier={tier} size={56} />
         <Column $fill>
+          <Text variant="title" tabular>
+            {t(skill?.unit === 'seconds' ? 'common.seconds' : 'common.reps', { count: value })}
+          </Text>
           <Row $gap={space.x2} $wrap>
-            <Text variant="title" tabular>
-              {t(skill?.unit === 'seconds' ? 'common.seconds' : 'common.reps', { count: value })}
-            </Text>
+            {skill && <Text variant="bodyStrong">{localizeText(skill.name)}</Text>}
             {tier && <Tag label={t(`common.tiers.${tier}`)} color={tier} />}
           </Row>
-          {skill && <Text variant="bodyStrong">{localizeText(skill.name)}</Text>}
         </Column>
         <IconTile icon={PlayIcon} color="record" />
       </Row>

@@ -33,7 +33,7 @@ export function AthleteRow({
     <>
       <Avatar athlete={athlete} size={44} />
       <Column $fill>
-        <AthleteName athlete={athlete} />
+        <AthleteName athlete={athlete} numberOfLines={2} />
         <Text variant="caption" color="quiet">
           {subtitle ?? t('common.xpLevel', { level: athlete.xpLevel })}
         </Text>

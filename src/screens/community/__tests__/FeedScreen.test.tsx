@@ -157,6 +157,17 @@ test('refetches the feed when the socket connects', async () => {
   expect(await screen.findByText('12 s')).toBeOnTheScreen();
 });
 
+test('refetches a feed when its segment is selected again', async () => {
+  await renderFeed([]);
+  await fireEvent.press(screen.getByRole('tab', { name: 'Community' }));
+  await screen.findByText('Nothing here yet');
+  setFeedItems([ACTIVITY]);
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Friends' }));
+
+  expect(await screen.findByText('12 s')).toBeOnTheScreen();
+});
+
 test('closes the socket in the background', async () => {
   await renderFeed([]);
   const changeListeners = AppState.addEventListener.mock.calls.filter(
