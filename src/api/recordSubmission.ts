@@ -16,6 +16,9 @@ import { buildQueryKey, invalidateRoutes } from './hooks';
 import { useUploadMedia } from './media';
 import { RECORD_ROUTES } from './records';
 
+// Progress reaches 1 only when the server accepts the upload, so a stalled one can be cancelled.
+const MAX_UNCONFIRMED_PROGRESS = 0.99;
+
 interface RecordDraft extends Omit<RecordInput, 'mediaId'> {
   video: PickedMedia;
 }
@@ -52,7 +55,10 @@ export function useRecordSubmission(): RecordSubmission {
   async function uploadVideo(video: PickedMedia, signal: AbortSignal): Promise<string> {
     setProgress(0);
     await assertBelowPendingLimit(signal);
-    const mediaId = await uploadMedia(video, { onProgress: setProgress, signal });
+    const mediaId = await uploadMedia(video, {
+      onProgress: fraction => setProgress(Math.min(fraction, MAX_UNCONFIRMED_PROGRESS)),
+      signal,
+    });
     mediaIdsByVideo.set(video, mediaId);
     return mediaId;
   }

@@ -9,7 +9,7 @@ import { deleteActivity, upsertActivity } from '../feed/activities';
 import { setMediaVisibility } from '../media/lifecycle';
 import { assertCanDecide, logDecision } from '../moderation/decisions';
 import { notifyUser } from '../notifications/notify';
-import { awardBadges } from '../progress/badges';
+import { awardBadges, revokeRecordBadges } from '../progress/badges';
 import { awardXp, revokeXp } from '../progress/xp';
 import { getRecord, lockRecord, type StoredRecord } from './records';
 import { getSkillTier } from './skills';
@@ -60,11 +60,12 @@ async function applyDecision(
       placeId,
       details,
     });
-  } else {
+    await awardBadges(transaction, userId, 'record');
+  } else if (outcome === 'revoked') {
     await revokeXp(transaction, userId, 'record', recordId);
     await deleteActivity(transaction, 'record', recordId);
+    await revokeRecordBadges(transaction, userId);
   }
-  await awardBadges(transaction, userId, 'record');
   await notifyUser(transaction, userId, {
     kind: 'record',
     outcome,

@@ -3,7 +3,6 @@ import { findSkill } from '@traction/core/skills/index';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceLeaders } from '../../api/skills';
-import { useAccount } from '../../context/AccountContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { space } from '../../theme';
 import { Button } from '../Button';
@@ -20,7 +19,8 @@ interface Props {
   placeId: string;
 }
 
-function PlaceLeaders({ placeId }: Props): ReactElement {
+/** The leader of each skill at a place. Each row opens that skill's board for the place. */
+export function PlaceLeaderboard({ placeId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatSkillName, formatValue } = useSkillFormatters();
@@ -69,25 +69,5 @@ function PlaceLeaders({ placeId }: Props): ReactElement {
         )
       }
     </QueryView>
-  );
-}
-
-/** The leader of each skill at a place. Each row opens that skill's board for the place. */
-export function PlaceLeaderboard({ placeId }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { userId } = useAccount();
-  if (userId) return <PlaceLeaders placeId={placeId} />;
-  return (
-    <EmptyState
-      icon={TrophyIcon}
-      color="record"
-      title={t('arena.board.guestTitle')}
-      message={t('arena.board.guestMessage')}
-      action={{
-        label: t('common.guest.action'),
-        onPress: () => navigation.navigate('SignInPrompt'),
-      }}
-    />
   );
 }

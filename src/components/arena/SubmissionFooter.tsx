@@ -40,7 +40,7 @@ export function SubmissionFooter({
   }
 
   const isUploading = progress < 1;
-  const label = t(isUploading ? 'arena.form.uploading' : 'arena.form.checking');
+  const label = t(isUploading ? 'arena.form.uploading' : 'arena.form.saving');
   return (
     <>
       <Row $gap={space.x2}>

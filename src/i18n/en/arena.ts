@@ -40,8 +40,6 @@ export const arena = {
     findAthletes: 'Find athletes',
     athleteCount_one: '{{count, number}} athlete',
     athleteCount_other: '{{count, number}} athletes',
-    guestTitle: 'See who leads here',
-    guestMessage: 'Sign in to see this place’s records and to set your own.',
   },
   form: {
     skill: 'Skill',
@@ -61,7 +59,7 @@ export const arena = {
     privacy: 'Only you and moderators see the video until it is validated. Then every athlete can.',
     send: 'Send for review',
     uploading: 'Uploading your video',
-    checking: 'Checking your video',
+    saving: 'Saving your record',
     percent: '{{count}}%',
     cancelUpload: 'Cancel upload',
     offline:

@@ -43,8 +43,6 @@ export const arena: Translation<typeof english> = {
     findAthletes: 'Trouver des athlètes',
     athleteCount_one: '{{count, number}} athlète',
     athleteCount_other: '{{count, number}} athlètes',
-    guestTitle: 'Découvre qui domine ici',
-    guestMessage: 'Connecte-toi pour voir les records de ce lieu et poser les tiens.',
   },
   form: {
     skill: 'Figure',
@@ -65,7 +63,7 @@ export const arena: Translation<typeof english> = {
       'Avant validation, seuls les modérateurs et toi voyez la vidéo. Ensuite, elle est visible par tous les athlètes.',
     send: 'Faire valider',
     uploading: 'Envoi de ta vidéo',
-    checking: 'Vérification de ta vidéo',
+    saving: 'Enregistrement de ton record',
     percent: '{{count}}\u00a0%',
     cancelUpload: 'Annuler l’envoi',
     offline:

@@ -155,6 +155,20 @@ test('a revocation takes back the XP and the feed card', async () => {
   expect([await getXp(athlete), await listActivities(record)]).toEqual([0, []]);
 });
 
+test('an approval awards badges, and its revocation takes them back', async () => {
+  const athlete = await server.createAthlete();
+  const badgesQuery = server.db
+    .selectFrom('badges')
+    .select('code')
+    .where('earnedBy', '=', athlete.id);
+  const record = await createValidatedRecord(server, athlete, { value: 30 });
+  expect(await badgesQuery.execute()).not.toEqual([]);
+
+  await revokeRecord(server, record);
+
+  expect(await badgesQuery.execute()).toEqual([]);
+});
+
 test('the owner reads the reason for a revocation', async () => {
   const athlete = await server.createAthlete();
   const record = await createValidatedRecord(server, athlete);
