@@ -7,10 +7,6 @@ import { INTERMEDIATE_PLANS } from './levels/intermediate';
 /** Workouts store these ids: never rename or remove one. */
 export const CATALOG_PLANS: Plan[] = [...BEGINNER_PLANS, ...INTERMEDIATE_PLANS, ...ADVANCED_PLANS];
 
-export function findCatalogPlan(id: string): Plan | undefined {
-  return CATALOG_PLANS.find(plan => plan.id === id);
-}
-
 /** Returns the plan of `level` that serves the most `goals`. Ties go to the first in the catalog. */
 export function selectStarterPlan(level: Level, goals: readonly Goal[]): Plan {
   const countMatchingGoals = (plan: Plan) => plan.goals.filter(goal => goals.includes(goal)).length;

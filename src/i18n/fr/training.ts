@@ -55,7 +55,7 @@ export const training: Translation<typeof english> = {
     ladder: 'Progression\u00a0: {{name}}',
     ladderStep: 'Étape {{step}} sur {{total}}',
     addToWorkout: 'Ajouter à la séance en cours',
-    startWorkout: 'Lancer une séance avec',
+    startWorkout: 'Lancer une séance',
     archive: 'Archiver',
     restore: 'Restaurer',
     archivedMessage: 'Cet exercice est archivé. Il reste dans ton historique et tes programmes.',
