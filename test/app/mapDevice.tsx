@@ -1,5 +1,4 @@
 import { mapRoutes } from '@traction/core/api/map';
-import { decodeAmenityMask } from '@traction/core/equipment';
 import { isWithinBounds } from '@traction/core/mapGeometry';
 import { matchesFilters, selectNearest } from '@traction/core/placeFilters';
 import { useEffect, useImperativeHandle, useState } from 'react';
@@ -8,25 +7,6 @@ import { toRegion, toViewport } from '../../src/native/mapRegion';
 import { createTestDevice } from './renderApp';
 
 const MAP_SIZE = { width: 390, height: 600 };
-
-export function buildPlaceSummary(index, overrides = {}) {
-  return {
-    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
-    type: 'park',
-    name: `Park ${index}`,
-    town: 'Paris',
-    lat: 48.8566 + index * 0.004,
-    lon: 2.3522,
-    equipment: [],
-    amenities: decodeAmenityMask(0),
-    ratingAvg: 0,
-    ratingCount: 0,
-    photoCount: 0,
-    isVerified: false,
-    status: 'approved',
-    ...overrides,
-  };
-}
 
 /** A test device whose API serves `places`, and whose map renders each marker as a button. */
 export function createMapDevice(places = []) {

@@ -33,7 +33,10 @@ test('a tap on a cluster zooms in on its places', async ({ server, openPhone }) 
 test('the map shows cached places after an offline restart', async ({ server, openPhone }) => {
   await server.insertPlace({ name: 'Cached Park' });
   const phone = await openPhone({ athlete: await server.createAthlete() });
-  await expect(phone.getButton('Cached Park')).toBeVisible();
+  // The cache is written after the pin appears.
+  await expect
+    .poll(async () => JSON.stringify(await phone.page.context().storageState({ indexedDB: true })))
+    .toContain('Cached Park');
 
   await phone.setOffline(true);
   await phone.restartApp();

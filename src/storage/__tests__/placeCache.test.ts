@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildPlaceSummary } from '../../../test/app/mapDevice';
+import { buildPlaceSummary } from '../../../test/app/placeSummary';
 import { createMemoryStorage } from '../../../test/app/memoryStorage';
 import {
   applyCacheUpdate,

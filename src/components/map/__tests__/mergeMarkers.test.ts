@@ -1,4 +1,4 @@
-import { buildPlaceSummary } from '../../../../test/app/mapDevice';
+import { buildPlaceSummary } from '../../../../test/app/placeSummary';
 import { mergeMarkers, UNMERGED_ZOOM } from '../mergeMarkers';
 
 const POSITION = { lat: 45, lon: 5 };

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { geoRoutes, mapRoutes } from '@traction/core/api/map';
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
-import { buildPlaceSummary, createMapDevice } from '../../../../test/app/mapDevice';
+import { createMapDevice } from '../../../../test/app/mapDevice';
+import { buildPlaceSummary } from '../../../../test/app/placeSummary';
 import { buildUser } from '../../../../test/app/renderApp';
 import { FRANCE_CENTER } from '../../../context/PositionContext';
 import { navigationRef } from '../../../navigation/links';

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlaceSummary, createMapDevice } from '../../../../test/app/mapDevice';
+import { createMapDevice } from '../../../../test/app/mapDevice';
+import { buildPlaceSummary } from '../../../../test/app/placeSummary';
 
 const params = { equipment: ['bars', 'rings'], title: 'Pull day' };
 const PLACES = [
