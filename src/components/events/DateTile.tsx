@@ -1,5 +1,5 @@
 import { getLocalStartTime, type EventStart } from '@traction/core/events';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useFormatters } from '../../i18n/format';

@@ -1,6 +1,9 @@
 import type { PlaceReference } from '@traction/core/api/map';
 import { MAX_EVENT_CAPACITY } from '@traction/core/events';
-import { format, min, parseISO, startOfToday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';

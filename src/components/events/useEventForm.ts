@@ -6,7 +6,8 @@ import {
   type EventFields,
 } from '@traction/core/api/events';
 import { getLocalStartTime } from '@traction/core/events';
-import { format, startOfTomorrow } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
