@@ -77,17 +77,17 @@ test('an edit and a deletion reach the other phone', async ({ server, openPhone 
   await tapRow(phone, 'Pull day');
 
   await phone.tapButton('Edit');
-  await tapRow(phone, /^2 7 reps/);
+  await tapRow(phone, /^2 7\sreps/);
   await phone.tapButton('Reps: more');
   await phone.tapButton('Save');
-  await expect(phone.getButton(/^2 8 reps/)).toBeVisible();
+  await expect(phone.getButton(/^2 8\sreps/)).toBeVisible();
   await phone.tapButton('Save');
   await expect
     .poll(() => listServerSessions(athlete))
     .toMatchObject([{ sets: [{ reps: 8 }, { reps: 8 }] }]);
   await otherPhone.restartApp();
   await openHistory(otherPhone);
-  await expect(otherPhone.getText(/^16 reps$/)).toBeVisible();
+  await expect(otherPhone.getText(/^16\sreps$/)).toBeVisible();
 
   await phone.tapButton('Delete workout');
   await phone.tapButton('Delete');
@@ -165,5 +165,5 @@ test('the monthly recap opens after a purchase, and so do the trends', async ({
   const chart = phone.page.getByRole('img', { name: 'Best set: from 5 reps to 7 reps' });
   await chart.click({ position: { x: 80, y: 60 } });
   // Once in the list, and once in the reading of the selected point.
-  await expect(phone.getText(/^9 reps$/)).toHaveCount(2);
+  await expect(phone.getText(/^9\sreps$/)).toHaveCount(2);
 });

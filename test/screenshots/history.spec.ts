@@ -105,6 +105,7 @@ defineScreenshotTour('history', async tour => {
   await server.grantPro(world.athlete.id);
   const phone = await openPhone({ athlete: world.athlete });
   await phone.openTab(t('common.tabs.workout'));
+  await phone.getText(t('history.cards.lastWorkout')).last().waitFor();
   await capture(phone, 'workout-streak');
   await scrollToText(phone, t('history.cards.lastWorkout'), 'center');
   await capture(phone, 'workout-tiles');

@@ -92,6 +92,7 @@ export const history = {
     lockedTitle: 'See every exercise progress',
     lockedMessage: 'Pro charts your best set, your volume and your load, workout after workout.',
     unlock: 'Unlock with Pro',
+    allTimeBest: 'All-time best',
     bestSet: 'Best set',
     load: 'Load',
     total: 'Total',

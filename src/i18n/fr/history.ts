@@ -99,6 +99,7 @@ export const history: Translation<typeof english> = {
     lockedTitle: 'Suis tes progrès sur chaque exercice',
     lockedMessage: 'Pro trace ta meilleure série, ton volume et ton lest, séance après séance.',
     unlock: 'Débloquer avec Pro',
+    allTimeBest: 'Record perso',
     bestSet: 'Meilleure série',
     load: 'Lest',
     total: 'Total',

@@ -66,7 +66,11 @@ function TrendList({ trend, bestSet }: TrendListProps): ReactElement {
         <Row $gap={space.x3}>
           <IconTile icon={TrophyIcon} color="record" />
           <Column $fill>
-            <Metric label={t('history.session.best')} value={formatSet(bestSet)} color="record" />
+            <Metric
+              label={t('history.trends.allTimeBest')}
+              value={formatSet(bestSet)}
+              color="record"
+            />
           </Column>
         </Row>
         <Divider />
