@@ -106,7 +106,7 @@ test('an athlete adds a photo to a place, then deletes it', async ({ server, ope
   await phone.pickFiles(() => phone.tapButton('Take a photo'), [file]);
   await phone.tapButton('Send');
 
-  await phone.tapButton('Photo 1');
+  await phone.tapButton('Photo 1, pending');
   await phone.tapButton('Delete this photo');
   await phone.tapButton('Delete');
 

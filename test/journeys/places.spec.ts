@@ -205,3 +205,26 @@ test('Save stays reachable with a 1,000-character review above the keyboard', as
 
   await expect(phone.getButton('Save')).toBeInViewport({ ratio: 1 });
 });
+
+test('a moderator merges a place that an athlete marks as a duplicate', async ({
+  server,
+  openPhone,
+}) => {
+  const athlete = await server.createAthlete();
+  const original = await server.insertPlace({ name: 'Original Park' });
+  const duplicate = await server.insertPlace(offsetNorth(original, 20));
+  const phone = await openPlace(openPhone, athlete, duplicate);
+  await phone.tapButton('Correct');
+  await selectRadio(phone, 'It is on the map twice');
+  await selectRadio(phone, 'Original Park');
+  await phone.tapButton('Send');
+  await expect(phone.getButton('Directions')).toBeVisible();
+
+  const moderatorPhone = await openPhone({ athlete: await server.createModerator() });
+  await moderatorPhone.openLink('moderation');
+  await selectRadio(moderatorPhone, 'Corrections · 1');
+  await moderatorPhone.tapButton('Approve');
+  await moderatorPhone.tapButton('Merge');
+
+  await expect.poll(() => getPlace(athlete, duplicate)).toMatchObject({ id: original.id });
+});

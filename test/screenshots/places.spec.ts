@@ -1,5 +1,6 @@
 import { offsetNorth } from '@traction/core/geo';
 import { drawParkPhoto } from '../../dev/demo/parkPhotos';
+import { insertTestTowns } from '../support/events';
 import { defineScreenshotTour } from '../support/screenshots';
 
 function scrollToTop(locator) {
@@ -84,7 +85,8 @@ defineScreenshotTour('place', async ({ world, openPhone, capture, t }) => {
   await capture(phone, 'check-in-done');
 });
 
-defineScreenshotTour('add-place', async ({ world, openPhone, capture, t }) => {
+defineScreenshotTour('add-place', async ({ server, world, openPhone, capture, t }) => {
+  await insertTestTowns(server);
   const controls = { position: offsetNorth(world.homePark, 10), cameraPermission: 'denied' };
   const phone = await openPhone({ athlete: world.athlete, controls });
   const { page } = phone;
@@ -107,8 +109,9 @@ defineScreenshotTour('add-place', async ({ world, openPhone, capture, t }) => {
   await phone.getButton(t('places.duplicate.open')).waitFor();
   await capture(phone, 'duplicate');
   await phone.tapButton(t('places.duplicate.addAnyway'));
+  const uploadRoute = await stalledUpload;
   await capture(phone, 'uploading');
-  await (await stalledUpload).abort();
+  await uploadRoute.abort();
   await capture(phone, 'upload-failed');
   await phone.tapButton(t('common.retry'));
   await phone.getText(t('places.pendingMessage')).waitFor();
@@ -117,6 +120,7 @@ defineScreenshotTour('add-place', async ({ world, openPhone, capture, t }) => {
   await phone.getText(t('places.add.sent')).waitFor({ state: 'hidden' });
   for (const path of ['submissions', 'favorites']) {
     await phone.openLink(path);
+    await page.getByRole('progressbar', { name: t('common.loading') }).waitFor({ state: 'hidden' });
     await capture(phone, path);
   }
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { EQUIPMENT } from '../equipment';
+import { defineRefusal } from '../refusal';
 import { CORRECTION_KINDS } from './corrections';
 import { idParamsSchema, idSchema, timeInputSchema, timeSchema } from './fields';
 import { placeSummarySchema } from './map';
@@ -107,5 +108,12 @@ export const placeModerationRoutes = {
     summary: 'End a notice early',
     access: 'moderator',
     params: idParamsSchema,
+  }),
+};
+
+export const placeModerationRefusals = {
+  obsoleteCorrection: defineRefusal(409, 'obsolete_correction', {
+    en: 'This place has since been merged or removed. Reject the correction.',
+    fr: 'Ce spot a depuis été fusionné ou retiré. Refuse la correction.',
   }),
 };

@@ -1,8 +1,12 @@
 import type { Decision } from '@traction/core/api/moderation';
 import type { Page, PageQuery } from '@traction/core/api/page';
-import type { PendingCorrection } from '@traction/core/api/placeModeration';
+import {
+  placeModerationRefusals,
+  type PendingCorrection,
+} from '@traction/core/api/placeModeration';
 import { decodeAmenityMask } from '@traction/core/equipment';
 import type { Coordinates } from '@traction/core/geo';
+import { RefusalError } from '@traction/core/refusal';
 import type { Selectable, Updateable } from 'kysely';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
@@ -13,7 +17,7 @@ import { cancelEventsAtPlace } from '../events/cancellation';
 import { findNearestTowns } from '../geo/towns';
 import { mergePlace } from '../places/merge';
 import { mapPage } from '../places/timePage';
-import { lockApprovedPlace, type PlaceRow } from '../places/visibility';
+import { findPlace, type PlaceRow } from '../places/visibility';
 import { assertCanDecide } from './decisions';
 import { createNotFoundError, publishDecision, toOutcome } from './outcome';
 import { loadPlaceSummaries, selectQueuePage } from './queuePage';
@@ -76,7 +80,10 @@ async function buildMoveChanges(
 }
 
 async function applyCorrection(transaction: Database, correction: CorrectionRow): Promise<void> {
-  const place = await lockApprovedPlace(transaction, correction.placeId);
+  const place = await findPlace(transaction, correction.placeId, { shouldLock: true });
+  if (place?.id !== correction.placeId || place.status !== 'approved') {
+    throw new RefusalError(placeModerationRefusals.obsoleteCorrection);
+  }
   if (correction.duplicateOfId !== null) {
     await mergePlace(transaction, place, correction.duplicateOfId);
   } else if (correction.kind === 'gone') {

@@ -12,14 +12,8 @@ const KEYED_TABLES = {
   equipment_votes: ['user_id', 'equipment'],
 };
 
-const UNKEYED_TABLES = [
-  'photos',
-  'checkIns',
-  'reports',
-  'notices',
-  'corrections',
-  'activities',
-] as const;
+// Corrections stay behind: they describe the duplicate's listing, not the target's.
+const UNKEYED_TABLES = ['photos', 'checkIns', 'reports', 'notices', 'activities'] as const;
 
 /** An athlete who reviewed both places keeps the newer review. */
 async function deleteSupersededReviews(
@@ -89,7 +83,7 @@ export async function mergePlace(
   targetId: string,
 ): Promise<void> {
   const target = await lockApprovedPlace(transaction, targetId);
-  // Two athletes can report the same pair; the second approval has nothing left to merge.
+  // targetId was itself merged into `duplicate` earlier, so nothing is left to merge.
   if (target.id === duplicate.id) return;
 
   await transaction

@@ -4,7 +4,8 @@ import {
   type NoticeInput,
 } from '@traction/core/api/placeModeration';
 import type { ReportKind } from '@traction/core/api/reports';
-import { DAY_MS } from '@traction/core/duration';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
@@ -26,19 +27,15 @@ interface Props {
   onClose(): void;
 }
 
-function getEndOfDay(date: Date): string {
-  return new Date(date.getFullYear(), date.getMonth(), date.getDate(), 23, 59, 59).toISOString();
-}
-
 /** Approves a report, with or without a public notice on its place. */
 export function NoticeSheet({ kind, isLoading, onConfirm, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { control, handleSubmit, formState } = useValidatedForm(formSchema, { text: '' });
   const [hasNotice, setHasNotice] = useState(kind !== 'other');
-  const [endDate, setEndDate] = useState(() => new Date(Date.now() + DEFAULT_NOTICE_DAYS * DAY_MS));
+  const [endDate, setEndDate] = useState(() => addDays(new Date(), DEFAULT_NOTICE_DAYS));
   const submitForm = handleSubmit(({ text }) =>
-    onConfirm(hasNotice ? { text, endsAt: getEndOfDay(endDate) } : undefined),
+    onConfirm(hasNotice ? { text, endsAt: endOfDay(endDate).toISOString() } : undefined),
   );
 
   return (

@@ -41,7 +41,10 @@ export function PhotoStrip({ place }: { place: Place }): ReactElement {
       contentContainerStyle={CONTENT_STYLE}
       renderItem={({ item: photo, index }) => (
         <PhotoButton
-          aria-label={t('places.photos.item', { number: index + 1 })}
+          aria-label={t(
+            photo.status === 'pending' ? 'places.photos.pendingItem' : 'places.photos.item',
+            { number: index + 1 },
+          )}
           style={{ width }}
           onPress={() =>
             navigation.navigate('PlacePhotos', { placeId: place.id, initialIndex: index })

@@ -1,5 +1,5 @@
 import type { Place } from '@traction/core/api/places';
-import { AMENITIES, type Amenity, type Equipment } from '@traction/core/equipment';
+import { AMENITIES, listAmenities, type Amenity, type Equipment } from '@traction/core/equipment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -12,6 +12,8 @@ import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 import { VoteSheet } from './VoteSheet';
 
+const AMENITY_COLUMNS = [AMENITIES.slice(0, 2), AMENITIES.slice(2)];
+
 interface Props {
   place: Place;
 }
@@ -21,7 +23,13 @@ function EquipmentTile({ place, equipment }: Props & { equipment: Equipment }): 
   const EquipmentIcon = EQUIPMENT_ICONS[equipment];
   const tally = place.votes.find(vote => vote.equipment === equipment);
   return (
-    <Tile accessible role="listitem" $align="center" $gap={space.x1}>
+    <Tile
+      $tileCount={place.equipment.length}
+      accessible
+      role="listitem"
+      $align="center"
+      $gap={space.x1}
+    >
       <EquipmentIcon size={28} color="action" />
       <Column>
         <Text variant="captionStrong" align="center">
@@ -43,7 +51,7 @@ function AmenityItem({ place, amenity }: Props & { amenity: Amenity }): ReactEle
   const name = t(`common.amenities.${amenity}`);
   const isListed = place.amenities[amenity];
   return (
-    <AmenityCell
+    <Row
       accessible
       role="listitem"
       aria-label={isListed ? name : t('places.amenityNotListed', { name })}
@@ -57,7 +65,7 @@ function AmenityItem({ place, amenity }: Props & { amenity: Amenity }): ReactEle
           {name}
         </StruckText>
       )}
-    </AmenityCell>
+    </Row>
   );
 }
 
@@ -89,28 +97,37 @@ export function PlaceFacilities({ place }: Props): ReactElement {
 
       <SectionLabel title={t('places.amenities')} />
       <Card>
-        <Row role="list" aria-label={t('places.amenities')} $wrap $gap={space.x3}>
-          {AMENITIES.map(amenity => (
-            <AmenityItem key={amenity} place={place} amenity={amenity} />
-          ))}
-        </Row>
+        {listAmenities(place.amenities).length > 0 ? (
+          <Row role="list" aria-label={t('places.amenities')} $wrap $gap={space.x3}>
+            {AMENITY_COLUMNS.map((amenities, index) => (
+              <AmenityColumn key={index} $gap={space.x3}>
+                {amenities.map(amenity => (
+                  <AmenityItem key={amenity} place={place} amenity={amenity} />
+                ))}
+              </AmenityColumn>
+            ))}
+          </Row>
+        ) : (
+          <Text color="quiet">{t('places.noAmenities')}</Text>
+        )}
       </Card>
       {isVoting && <VoteSheet place={place} onClose={() => setIsVoting(false)} />}
     </>
   );
 }
 
-const Tile = styled(Column)`
+// Three tiles per row, except that four make a square instead of leaving one alone.
+const Tile = styled(Column)<{ $tileCount: number }>`
   flex-grow: 1;
-  min-width: 30%;
+  min-width: ${({ $tileCount }) => ($tileCount === 4 ? 45 : 30)}%;
   padding: ${space.x3}px ${space.x2}px;
   border-radius: ${radius.button}px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const AmenityCell = styled(Row)`
-  min-width: 40%;
+const AmenityColumn = styled(Column)`
+  flex-grow: 1;
   max-width: 100%;
 `;
 

@@ -35,7 +35,11 @@ async function locateAtPlace(
   place: Place,
 ): Promise<CheckInInput | CheckInFailure> {
   if ((await location.requestPermission()) !== 'granted') return { reason: 'denied' };
-  const fix = await location.getPosition({ isHighAccuracy: true, maxAgeMs: 0 });
+  const fix = await location.getPosition({
+    isHighAccuracy: true,
+    maxAgeMs: 0,
+    allowsPrompts: true,
+  });
   if (!fix) return { reason: 'noFix' };
   if (!isFixReliable(fix, Date.now())) return { reason: 'unreliableFix' };
   if (!isWithinCheckInRadius(fix, place)) {

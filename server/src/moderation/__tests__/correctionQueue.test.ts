@@ -95,3 +95,16 @@ test('a place cannot be its own duplicate', async () => {
 test('a correction must suggest something', async () => {
   expect((await sendCorrection({ kind: 'details' })).status).toBe(400);
 });
+
+test('a correction of a merged place cannot be applied to the place that stays', async () => {
+  const original = await server.insertPlace();
+  const { body: correction } = await sendCorrection({ kind: 'gone' });
+  await applyCorrection(athlete, moderator, place, {
+    kind: 'duplicate',
+    duplicateOfId: original.id,
+  });
+
+  const { body } = await sendDecision(moderator, routes.decideCorrection, correction);
+
+  expect(body.code).toBe('obsolete_correction');
+});

@@ -4,6 +4,7 @@ import { MAX_PENDING_SUBMISSIONS, submissionRoutes } from '@traction/core/api/su
 import { offsetNorth } from '@traction/core/geo';
 import { beforeEach, expect, test } from 'vitest';
 import { getPlace, sendVote, submitPlace } from '../../../../test/support/contributions';
+import { insertTestTowns } from '../../../../test/support/events';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -122,4 +123,14 @@ test('accepts a place on top of an existing one', async () => {
   const { lat, lon } = await server.insertPlace();
 
   expect(await submitPlace(athlete, { lat, lon })).toMatchObject({ status: 'pending' });
+});
+
+test('fills in the address and the country from the gazetteer', async () => {
+  await insertTestTowns(server);
+
+  expect(await submitPlace(athlete)).toMatchObject({
+    address: 'Paris, France',
+    town: 'Paris',
+    country: 'FR',
+  });
 });

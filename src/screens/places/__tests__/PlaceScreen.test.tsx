@@ -7,6 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '@traction/core/duration';
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
 import { buildPlace, PLACE_ID, renderPlaceScreen } from '../../../../test/app/places';
 import { buildUser } from '../../../../test/app/renderApp';
+import { navigationRef } from '../../../navigation/links';
 
 async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
@@ -166,4 +167,19 @@ test('hides a review whose deletion is queued', async () => {
 
   expect(await screen.findByText('Review deletion queued')).toBeOnTheScreen();
   expect(screen.queryByText('Decent')).toBeNull();
+});
+
+test('leads to Train here right after a check-in', async () => {
+  const { services } = await renderPlaceScreen({}, { user: buildUser({ whereabouts: 'private' }) });
+  await screen.findByText('Test Park');
+  await act(() => services.network.setOnline(false));
+  await pressControl('Check in');
+  await screen.findByText('Check-in queued');
+
+  await pressControl('Train here');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'TrainHere',
+    params: { placeId: PLACE_ID },
+  });
 });
