@@ -21,5 +21,6 @@ module.exports = {
     '<rootDir>/test/support/seedPropertyTests.ts',
     '<rootDir>/test/app/jestSetup.ts',
   ],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };
