@@ -65,7 +65,6 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
             {isPending && <Tag label={t('map.pending')} color="notice" />}
             {place.equipment.length > 0 && (
               <Row role="img" aria-label={equipmentLabel} $gap={space.x2}>
-                {' '}
                 {place.equipment.map(item => {
                   const EquipmentIcon = EQUIPMENT_ICONS[item];
                   return <EquipmentIcon key={item} size={16} color="quiet" />;
