@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { moderationRefusals } from '@traction/core/api/moderation';
 import { placeModerationRoutes as routes } from '@traction/core/api/placeModeration';
 import { RefusalError } from '@traction/core/refusal';
@@ -46,8 +46,8 @@ async function getDecision(route) {
 async function approveReport(kind) {
   await openQueue('Reports', routes.listReports, { kind, note: 'Private note' });
   await pressControl('Approve');
-  await screen.findByText('Approve the report');
-  await pressControl('Approve');
+  const sheet = within(await screen.findByLabelText('Approve the report'));
+  await fireEvent.press(sheet.getByRole('button', { name: 'Approve' }));
   return getDecision(routes.decideReport);
 }
 
