@@ -10,6 +10,7 @@ import { mapModule } from './map/module';
 import { mediaModule } from './media/module';
 import { moderationModule } from './moderation/module';
 import { notificationsModule } from './notifications/module';
+import { openApiModule } from './openApi/module';
 import { peopleModule } from './people/module';
 import { placesModule } from './places/module';
 import { progressModule } from './progress/module';
@@ -24,6 +25,8 @@ import type { Module } from './module';
 export const MODULES: Module[] = [
   // First, because the WebSocket plugin must be registered before any route.
   realtimeModule,
+  // Second, because it describes the routes that are added after it.
+  openApiModule,
   accountsModule,
   authModule,
   billingModule,

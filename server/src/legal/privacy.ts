@@ -26,7 +26,7 @@ export const privacy: LegalTemplate = {
       ],
       [
         'How long',
-        'We keep your data until you delete it or your account. A rejected video is deleted after 30 days, and an unused upload after one day. After deletion, your reviews, places and equipment votes stay without your name. Deleted data leaves our backups when they are replaced.',
+        'We keep your data until you delete it or your account. A rejected video is deleted after 30 days, and an unused upload after one day. After deletion, your reviews, places and equipment votes stay without your name, and the store’s reference of a purchase stays without any link to you. Deleted data leaves our backups when they are replaced.',
       ],
       [
         'Your rights',
@@ -59,7 +59,7 @@ export const privacy: LegalTemplate = {
       ],
       [
         'Durée de conservation',
-        'Nous gardons tes données jusqu’à ce que tu les supprimes ou que tu supprimes ton compte. Une vidéo refusée est effacée après 30 jours, et un envoi inutilisé après un jour. Après la suppression, tes avis, lieux et votes d’équipement restent, sans ton nom. Les données supprimées disparaissent de nos sauvegardes à leur renouvellement.',
+        'Nous gardons tes données jusqu’à ce que tu les supprimes ou que tu supprimes ton compte. Une vidéo refusée est effacée après 30 jours, et un envoi inutilisé après un jour. Après la suppression, tes avis, lieux et votes d’équipement restent, sans ton nom, et la référence d’un achat reste, sans lien avec toi. Les données supprimées disparaissent de nos sauvegardes à leur renouvellement.',
       ],
       [
         'Tes droits',
