@@ -11,6 +11,8 @@ if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
 } else {
   // Skia reads CanvasKit when it is imported, so the app is imported afterwards.
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  // The benchmark times a start from this mark.
+  performance.mark('appImport');
   const { mountApp } = await import('./mountApp');
   mountApp(container);
 }

@@ -5,7 +5,7 @@ import { CACHE_KEY_PREFIX, type StorageFormat, type Store } from './store';
 const STORAGE_KEY = `${CACHE_KEY_PREFIX}queries`;
 const WRITE_DELAY_MS = 500;
 // Even at 3 bytes per character, this stays under Android's 2 MB limit for one value.
-const MAX_CACHE_CHARACTERS = 500_000;
+export const MAX_CACHE_CHARACTERS = 500_000;
 // With DEFAULT_PAGE_SIZE, two pages are the last 50 items of a list.
 const MAX_CACHED_PAGES = 2;
 
@@ -71,14 +71,18 @@ export async function restoreQueryCache(store: Store, queryClient: QueryClient):
   }
 }
 
+export function writeQueryCache(store: Store, queryClient: QueryClient): Promise<void> {
+  // A failed write only means that the data is fetched again.
+  return store.write(STORAGE_KEY, FORMAT, selectQueriesToCache(queryClient)).catch(() => undefined);
+}
+
 /** Writes the cache shortly after each change. Returns the function that stops it. */
 export function persistQueryCache(store: Store, queryClient: QueryClient): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function writeCache(): void {
     timer = undefined;
-    // A failed write only means that the data is fetched again.
-    store.write(STORAGE_KEY, FORMAT, selectQueriesToCache(queryClient)).catch(() => undefined);
+    void writeQueryCache(store, queryClient);
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {

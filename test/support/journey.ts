@@ -1,21 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { preview } from 'vite';
-import { createPreviewConfig } from '../../dev/previewConfig';
+import { createPhone } from '../../dev/automation/phone';
+import { servePreview } from '../../dev/automation/servePreview';
 import { startWorker } from '../../server/src/jobs/worker';
-import { createPhone } from './phone';
 import { startTestServer } from './testServer';
 
 export { expect };
-
-/** Serves the built preview on a free port, with `/api` proxied to `apiUrl`. */
-export async function servePreview(apiUrl) {
-  const server = await preview({
-    ...createPreviewConfig(apiUrl),
-    logLevel: 'silent',
-    preview: { port: 0 },
-  });
-  return { url: server.resolvedUrls.local[0], close: () => server.close() };
-}
 
 /** Gives each test a real server, worker and database of its own, and phones to use them with. */
 export const test = base.extend({

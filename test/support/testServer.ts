@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { authRoutes } from '@traction/core/api/auth';
 import { DAY_MS } from '@traction/core/duration';
 import { encodeAmenityMask, encodeEquipmentMask } from '@traction/core/equipment';
 import { createDevClient, signInDevAthlete } from '../../dev/server/apiClient';
-import { startDevServer } from '../../dev/server/startDevServer';
 import { createTemporaryDatabase } from '../../dev/server/temporaryDatabase';
+import { startTemporaryServer } from '../../dev/server/temporaryServer';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { prepareDatabase } from '../../server/src/database/prepare';
 import { runDueJobs } from '../../server/src/jobs/worker';
@@ -17,8 +14,7 @@ export const PARIS = { lat: 48.8566, lon: 2.3522 };
 /** Starts the real server on a database and a media directory of its own. */
 export async function startTestServer({ hasGazetteer = false, ...options } = {}) {
   const database = await createTemporaryDatabase(hasGazetteer ? prepareDatabase : migrateDatabase);
-  const mediaDirectory = await mkdtemp(join(tmpdir(), 'traction-media-'));
-  const server = await startDevServer({ databaseUrl: database.url, mediaDirectory, ...options });
+  const server = await startTemporaryServer({ database, ...options });
   const { db, callers } = server.context;
 
   async function updateUser(userId, columns) {
@@ -33,8 +29,6 @@ export async function startTestServer({ hasGazetteer = false, ...options } = {})
   return {
     ...server,
     db,
-    database,
-    mediaDirectory,
     anonymous: createDevClient(server.url),
     updateUser,
     createAthlete,
@@ -72,13 +66,6 @@ export async function startTestServer({ hasGazetteer = false, ...options } = {})
         .executeTakeFirstOrThrow();
     },
     runJobs: () => runDueJobs(server.context),
-    async stop() {
-      const closed = server.app.close();
-      server.app.server.closeAllConnections();
-      await closed;
-      await database.drop();
-      await rm(mediaDirectory, { recursive: true, force: true });
-    },
   };
 }
 
