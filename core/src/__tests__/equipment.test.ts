@@ -17,8 +17,8 @@ test.each([
   expect(isEquipmentShown(presentCount, absentCount)).toBe(expected);
 });
 
-test('an equipment list survives encoding as a mask', async () => {
-  await fc.assert(
+test('an equipment list survives encoding as a mask', () => {
+  fc.assert(
     fc.property(fc.subarray([...EQUIPMENT]), items => {
       expect(decodeEquipmentMask(encodeEquipmentMask(items))).toEqual(items);
     }),

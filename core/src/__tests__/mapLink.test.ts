@@ -71,8 +71,8 @@ test.each(FIXTURE_ROWS)('fixture: $why', ({ url, expected }) => {
   expect(parseMapLink(url)).toEqual(expected);
 });
 
-test.each(LINK_TEMPLATES)('reads any position from %s', async template => {
-  await fc.assert(
+test.each(LINK_TEMPLATES)('reads any position from %s', template => {
+  fc.assert(
     fc.property(positionArbitrary, position => {
       expect(parseMapLink(fillTemplate(template, position))).toEqual(position);
     }),
@@ -124,8 +124,8 @@ test('extracts a link that has no coordinates', () => {
   );
 });
 
-test('gives null or a position in range for any damaged link', async () => {
-  await fc.assert(
+test('gives null or a position in range for any damaged link', () => {
+  fc.assert(
     fc.property(
       fc.constantFrom(...LINK_TEMPLATES),
       fc.nat(120),

@@ -13,8 +13,8 @@ test.each([
   expect(getXpLevel(xp)).toBe(expectedLevel);
 });
 
-test('nextLevelXp is the first XP value of the next level', async () => {
-  await fc.assert(
+test('nextLevelXp is the first XP value of the next level', () => {
+  fc.assert(
     fc.property(fc.nat(10_000_000), xp => {
       const { xpLevel, nextLevelXp } = getXpProgress(xp);
       expect([getXpLevel(nextLevelXp - 1), getXpLevel(nextLevelXp)]).toEqual([

@@ -118,7 +118,7 @@ test(
   'derived counts equal a recount after concurrent writes, merges and account deletions',
   async () => {
     const operationsArbitrary = fc.array(operationArbitrary, { minLength: 30, maxLength: 60 });
-    await fc.assert(fc.property(operationsArbitrary, fc.boolean(), runScenario), {
+    await fc.assert(fc.asyncProperty(operationsArbitrary, fc.boolean(), runScenario), {
       numRuns: 15,
       endOnFailure: true,
     });
