@@ -50,6 +50,14 @@ module.exports = [
             'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], TemplateElement[value.raw=/#[0-9a-f]{3,8}\\b|rgba?\\(/i]',
           message: 'Color literals belong in src/theme/.',
         },
+        {
+          selector: [
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]',
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+            'JSXFragment > JSXExpressionContainer > Literal',
+          ].join(', '),
+          message: 'A string outside <Text> renders in a browser and is an error on a phone.',
+        },
       ],
     },
   },

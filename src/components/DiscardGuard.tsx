@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -31,8 +37,13 @@ interface DiscardGuardProps {
 /** Asks before the back button or gesture leaves a screen with unsaved input. */
 export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    // A sheet shows only on the focused screen.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
 
   if (!blockedAction) return null;
   return (

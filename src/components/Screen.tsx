@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { space, type Space } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
 import { Column, Page } from './Layout';
 import { OfflineNotice } from './OfflineNotice';
@@ -52,7 +52,7 @@ export function ScrollScreen({
   const scrollProps = useScrollProps({ gap, onRefresh });
   return (
     <Screen {...screenProps}>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <FormScrollView {...scrollProps}>{children}</FormScrollView>
     </Screen>
   );
 }

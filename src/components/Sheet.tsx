@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, ScrollView } from 'react-native';
+import { Animated, Keyboard, Modal } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { applyAlpha, radius, space } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { CloseIcon } from './icons/CloseIcon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useSheetMotion } from './useSheetMotion';
 
 const CONTENT_STYLE = { gap: space.x3, paddingHorizontal: space.x4, paddingBottom: space.x4 };
@@ -28,7 +30,13 @@ interface Props {
  * A bottom sheet, open while it is mounted. A second sheet must be rendered inside the first,
  * because iOS cannot present two sibling modals.
  */
-export function Sheet({
+export function Sheet(props: Props): ReactElement | null {
+  // A link can push a screen over an open sheet. iOS would keep the Modal above that screen, and
+  // Android would dismiss it without calling `onClose`.
+  return useIsScreenFocused() ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({
   title,
   onClose,
   footer,
@@ -44,6 +52,12 @@ export function Sheet({
     transform: [{ translateY }],
   };
 
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  // Without `animationType`, iOS can dismiss one Modal and present the next in the same render.
   return (
     <Modal
       transparent
@@ -76,13 +90,13 @@ export function Sheet({
             {isFullHeight ? (
               <Column $fill>{children}</Column>
             ) : (
-              <ScrollView
+              <FormScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={CONTENT_STYLE}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             )}
             {footer ? <Footer $gap={space.x2}>{footer}</Footer> : null}
           </Panel>

@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { AccessibilityInfo, type TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import { fonts, radius, space, type ColorName } from '../theme';
+import { FormScrollerContext, type FieldView } from './FormScrollView';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -26,11 +27,22 @@ export function TextField({
   onBlur,
   ...inputProps
 }: Props): ReactElement {
+  const scroller = useContext(FormScrollerContext);
+  const fieldView = useRef<FieldView>(null);
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? 'action' : 'hairline';
   const note = error ?? hint;
+
+  // VoiceOver does not announce `role="alert"`.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}, ${error}`);
+  }, [label, error]);
+
+  // A multiline input grows with its text.
+  const onLayout = isFocused && inputProps.multiline ? scroller?.scrollToFocusedField : undefined;
+
   return (
-    <Column $gap={space.x2}>
+    <Column ref={fieldView} onLayout={onLayout} $gap={space.x2}>
       <Text variant="captionStrong" color="quiet">
         {label}
       </Text>
@@ -38,10 +50,12 @@ export function TextField({
         aria-label={label}
         onFocus={event => {
           setIsFocused(true);
+          scroller?.setFocusedField(fieldView.current);
           onFocus?.(event);
         }}
         onBlur={event => {
           setIsFocused(false);
+          scroller?.setFocusedField(null);
           onBlur?.(event);
         }}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -4,6 +4,7 @@ import { matchLocale, type Locale, type LocalizedText } from '@traction/core/loc
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../context/ServicesContext';
 
 const DATE_STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -22,6 +23,8 @@ type Instant = Date | string | number;
 
 export interface Formatters {
   locale: Locale;
+  /** The BCP 47 tag for dates and times: the device's when its language is `locale`. */
+  dateLocale: string;
   localizeText(text: LocalizedText): string;
   formatNumber(value: number, maxFractionDigits?: number): string;
   /** Uses the device's time zone, or the fixed offset `utcOffsetMin` when it is given. */
@@ -47,7 +50,13 @@ export function formatClock(totalSec: number): string {
     : `${minutes}:${seconds}`;
 }
 
-export function createFormatters(locale: Locale, t: TFunction): Formatters {
+export function createFormatters(
+  locale: Locale,
+  t: TFunction,
+  deviceLanguageTag: string = locale,
+): Formatters {
+  const dateLocale = deviceLanguageTag.startsWith(`${locale}-`) ? deviceLanguageTag : locale;
+
   function formatNumber(value: number, maximumFractionDigits = 0): string {
     const key = `${locale}:${maximumFractionDigits}`;
     numberFormats[key] ??= new Intl.NumberFormat(locale, { maximumFractionDigits });
@@ -56,8 +65,8 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
 
   function formatDate(instant: Instant, style: DateStyle = 'date', utcOffsetMin?: number): string {
     const date = new Date(instant);
-    const key = `${locale}:${style}`;
-    dateFormats[key] ??= new Intl.DateTimeFormat(locale, {
+    const key = `${dateLocale}:${style}`;
+    dateFormats[key] ??= new Intl.DateTimeFormat(dateLocale, {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     });
@@ -91,6 +100,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
 
   return {
     locale,
+    dateLocale,
     localizeText: text => text[locale],
     formatNumber,
     formatDate,
@@ -104,5 +114,9 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
 
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
-  return useMemo(() => createFormatters(matchLocale(i18n.language), t), [i18n.language, t]);
+  const { system } = useServices();
+  return useMemo(
+    () => createFormatters(matchLocale(i18n.language), t, system.getLanguageTag()),
+    [i18n.language, t, system],
+  );
 }

@@ -13,14 +13,14 @@ import { MIN_TARGET_SIZE, radius, space } from '../theme';
 
 function IosField({ label, onChange, ...pickerProps }: DateTimePickerProps): ReactElement {
   const { scheme, colors } = useTheme();
-  const { locale } = useFormatters();
+  const { dateLocale } = useFormatters();
   return (
     <IosFrame>
       <SystemPicker
         {...pickerProps}
         accessibilityLabel={label}
         display="compact"
-        locale={locale}
+        locale={dateLocale}
         themeVariant={scheme}
         accentColor={colors.action}
         onValueChange={(_event, value) => onChange(value)}
@@ -30,14 +30,13 @@ function IosField({ label, onChange, ...pickerProps }: DateTimePickerProps): Rea
 }
 
 function AndroidField({ label, onChange, ...pickerProps }: DateTimePickerProps): ReactElement {
-  const { formatDate, locale } = useFormatters();
+  const { formatDate } = useFormatters();
   const text = formatDate(pickerProps.value, pickerProps.mode);
   const FieldIcon = pickerProps.mode === 'date' ? CalendarIcon : ClockIcon;
 
   function openDialog(): void {
     DateTimePickerAndroid.open({
       ...pickerProps,
-      is24Hour: locale === 'fr',
       onValueChange: (_event, value) => onChange(value),
     });
   }

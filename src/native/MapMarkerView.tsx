@@ -9,8 +9,13 @@ const DRAW_DURATION_MS = 500;
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
+interface Props {
+  marker: MapMarker;
+  isScreenReaderEnabled: boolean;
+}
+
 /** One marker of react-native-maps, with custom content. */
-export function MapMarkerView({ marker }: { marker: MapMarker }): ReactElement {
+export function MapMarkerView({ marker, isScreenReaderEnabled }: Props): ReactElement {
   const { position, label, content, anchor, onPress, onDragEnd } = marker;
   const [height, setHeight] = useState(0);
   const [isDrawn, setIsDrawn] = useState(false);
@@ -27,6 +32,8 @@ export function MapMarkerView({ marker }: { marker: MapMarker }): ReactElement {
       // Google Maps reads `anchor`, Apple Maps `centerOffset`.
       anchor={ANCHORS[anchor]}
       centerOffset={{ x: 0, y: anchor === 'bottom' ? -height / 2 : 0 }}
+      // Screen readers read only a marker's title, which also opens a callout on each tap.
+      title={isScreenReaderEnabled ? label : undefined}
       tracksViewChanges={!isDrawn}
       draggable={onDragEnd !== undefined}
       stopPropagation
@@ -35,13 +42,7 @@ export function MapMarkerView({ marker }: { marker: MapMarker }): ReactElement {
         onDragEnd?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }
     >
-      <View
-        accessible
-        role={onPress ? 'button' : 'img'}
-        aria-label={label}
-        collapsable={false}
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      >
+      <View collapsable={false} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         {content}
       </View>
     </Marker>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import NativeMap, { type MapPressEvent } from 'react-native-maps';
@@ -8,6 +9,7 @@ import { useReducedMotion } from '../utils/useReducedMotion';
 import { GOOGLE_MAP_STYLES } from './googleMapStyle';
 import { MapMarkerView } from './MapMarkerView';
 import { toRegion, toViewport, type MapSize } from './mapRegion';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const MOVE_DURATION_MS = 400;
 
@@ -23,14 +25,16 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const { scheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isFocused = useIsFocused();
   const nativeMap = useRef<NativeMap>(null);
-  const isReady = useRef(false);
+  const [isReady, setIsReady] = useState(false);
   // The native map drops commands until it is ready.
   const startCamera = useRef(initialCamera);
   const [size, setSize] = useState<MapSize | null>(null);
 
   function moveCamera(camera: MapCamera): void {
-    if (isReady.current && size) {
+    if (isReady && size) {
       const durationMs = isMotionReduced ? 0 : MOVE_DURATION_MS;
       nativeMap.current?.animateToRegion(toRegion(camera, size), durationMs);
     } else {
@@ -44,8 +48,8 @@ export function MapView({
   }
 
   function handleReady(mapSize: MapSize): void {
-    if (isReady.current) return;
-    isReady.current = true;
+    if (isReady) return;
+    setIsReady(true);
     const region = toRegion(startCamera.current, mapSize);
     nativeMap.current?.animateToRegion(region, 0);
     // Apple Maps reports no region until it has started to render tiles.
@@ -57,9 +61,12 @@ export function MapView({
       onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
   }
 
+  // On Android, a map that another screen covers before it is ready never draws its markers.
+  const canMountMap = isFocused || isReady;
+
   return (
     <Container onLayout={handleLayout}>
-      {size && (
+      {size && canMountMap && (
         <NativeMap
           ref={nativeMap}
           style={StyleSheet.absoluteFill}
@@ -81,7 +88,11 @@ export function MapView({
           onPress={handlePress}
         >
           {markers.map(marker => (
-            <MapMarkerView key={`${marker.key}:${colors.action}`} marker={marker} />
+            <MapMarkerView
+              key={`${marker.key}:${colors.action}`}
+              marker={marker}
+              isScreenReaderEnabled={isScreenReaderEnabled}
+            />
           ))}
         </NativeMap>
       )}

@@ -12,6 +12,7 @@ import type { MediaPicker, MediaSource, PickedMedia, PickResult } from '../servi
 
 // Larger than any photo that the server keeps, and a fraction of the camera's file size.
 const MAX_PHOTO_EDGE_PIXELS = 2560;
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 function toPickedMedia({ uri, type, fileSize, duration }: Asset): PickedMedia {
   if (!uri) throw new Error(`Picked asset has no uri: type=${type}`);
@@ -37,12 +38,22 @@ function toPickResult({
   return { status: 'picked', items: assets.map(toPickedMedia) };
 }
 
+/**
+ * On iOS, the library resolves while its picker is still being dismissed. Closing the Modal under
+ * it during that transition can leave an empty view controller that blocks all touches.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 async function pickMedia(
   source: MediaSource,
   options: CameraOptions & ImageLibraryOptions,
 ): Promise<PickResult> {
   if (source === 'library') {
     const response = await launchImageLibrary(options);
+    await waitForPickerDismissal();
     // Android's older document picker ignores `selectionLimit`.
     return toPickResult({ ...response, assets: response.assets?.slice(0, options.selectionLimit) });
   }

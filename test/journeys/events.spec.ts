@@ -83,7 +83,7 @@ test('An organizer in Montréal creates, edits and cancels a Paris event', async
   await phone.page.getByLabel('Date', { exact: true }).fill(`${NEXT_YEAR}-04-03`);
   await phone.page.getByLabel('Time', { exact: true }).fill('10:00');
   await phone.tapButton('Publish event');
-  await expect(phone.getText(/10:00\sAM local time/)).toBeVisible();
+  await expect(phone.getText(/10:00 local time/)).toBeVisible();
   const [event] = (await organizer.call(eventRoutes.listJoinedEvents)).items;
   expect(event.startsAt).toBe(`${NEXT_YEAR}-04-03T08:00:00.000Z`);
   const attendee = await createAttendee(server, event);
@@ -92,7 +92,7 @@ test('An organizer in Montréal creates, edits and cancels a Paris event', async
   await expect(phone.page.getByLabel('Time', { exact: true })).toHaveValue('10:00');
   await phone.page.getByLabel('Time', { exact: true }).fill('11:30');
   await phone.tapButton('Save');
-  await expect(phone.getText(/11:30\sAM local time/)).toBeVisible();
+  await expect(phone.getText(/11:30 local time/)).toBeVisible();
 
   await phone.tapButton('Cancel event');
   await phone.tapButton('Cancel event');

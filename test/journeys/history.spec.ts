@@ -60,7 +60,7 @@ test('a new phone in Montréal restores a Paris workout on its Paris day', async
 
   await openHistory(phone);
 
-  await expect(phone.getButton('Sunday, February 1, 1 workout')).toBeVisible();
+  await expect(phone.getButton('Sunday 1 February, 1 workout')).toBeVisible();
   await expect(
     phone.page.getByRole('img', { name: 'January 2026, 0 reps. February 2026, 8 reps' }),
   ).toBeVisible();
@@ -130,7 +130,7 @@ test('a past workout can be shared and repeated offline', async ({ server, openP
   await saveServerSession(athlete, buildSession({ title: 'Pull day' }));
   const phone = await openPhone({ athlete });
   await openHistory(phone);
-  await phone.tapButton('Monday, March 2, 1 workout');
+  await phone.tapButton('Monday 2 March, 1 workout');
   await phone.setOffline(true);
 
   await phone.tapButton('Share');

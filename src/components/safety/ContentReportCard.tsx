@@ -46,6 +46,7 @@ export function ContentReportCard({ report }: Props): ReactElement {
         {showsExcerpt && <Text>{excerpt}</Text>}
         {imageUrl ? (
           <Picture
+            accessible
             source={{ uri: imageUrl }}
             resizeMode="contain"
             aria-label={t('safety.queue.image')}

@@ -48,7 +48,7 @@ export function Stepper({
   }
 
   return (
-    <Container $align="stretch">
+    <Container $align="stretch" $justify="space-between">
       <StepButton
         aria-label={t('workout.numbers.decrease', { label })}
         disabled={value <= range.min}
@@ -99,7 +99,7 @@ const StepButton = styled(Touchable)`
   justify-content: center;
 `;
 
+// No flex-grow: Yoga would then widen the stepper to the whole row, and wrap or clip its sibling.
 const ValueButton = styled(StepButton)`
-  flex-grow: 1;
   padding: ${space.x2}px 0;
 `;
