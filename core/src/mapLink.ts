@@ -10,6 +10,7 @@ const CLOSING_PUNCTUATION = '.,;:!?\'"»”’]}…';
 
 // Consent pages and messaging apps wrap the real link in one of these parameters.
 const REDIRECT_PARAMS = ['continue', 'link', 'url', 'u', 'q'];
+const MAX_REDIRECT_DEPTH = 3;
 
 /** Removes the punctuation of the surrounding sentence, but not the end of a `(label)`. */
 function trimPunctuation(url: string): string {
@@ -25,12 +26,13 @@ function listUrls(text: string): string[] {
   return (joinedText.match(URL_PATTERN) ?? []).map(trimPunctuation);
 }
 
-function parseUrl(url: string): Coordinates | null {
+function parseUrl(url: string, depth = 0): Coordinates | null {
+  if (depth > MAX_REDIRECT_DEPTH) return null;
   const link = splitLink(url);
   const targetUrl = REDIRECT_PARAMS.map(name => getParam(link, name)).find(value =>
     /^https?:\/\//i.test(value),
   );
-  return (targetUrl ? parseUrl(targetUrl) : null) ?? readLinkPosition(link);
+  return (targetUrl ? parseUrl(targetUrl, depth + 1) : null) ?? readLinkPosition(link);
 }
 
 /** Returns the `http(s)` or `geo:` URL in pasted `text`, preferring one that has coordinates. */

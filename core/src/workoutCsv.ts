@@ -5,7 +5,7 @@ import { unescapeFormula } from './csv/formulaEscape';
 import { isRejection, type Rejection, type RowIssue } from './csv/issues';
 import { isBlank, parseDurationSec } from './csv/numbers';
 import { readSetRow, type CsvSet } from './csv/setRow';
-import { getCell, hasEncodingErrors, readTable, type Table, type TableRow } from './csv/table';
+import { getCell, readTable, type Table, type TableRow } from './csv/table';
 import { SECOND_MS } from './duration';
 import { isSessionDurationValid } from './history/validation';
 import type { WeightUnit } from './profile';
@@ -101,10 +101,6 @@ function addRow(state: ReaderState, row: TableRow, unit: WeightUnit): Rejection 
   workout.sets.push(set);
   workoutsByKey.set(key, workout);
   state.needsUnit ||= usesDefaultUnit;
-  const garbledText = [set.exerciseName, title].find(hasEncodingErrors);
-  if (garbledText) {
-    state.warnings.push({ reason: 'invalidCharacters', line: row.line, value: garbledText });
-  }
   return null;
 }
 
@@ -125,6 +121,9 @@ export function readWorkoutCsv(
     warnings: [],
     needsUnit: false,
   };
+  if (!('weight' in table.indexes)) {
+    state.warnings.push({ reason: 'missingWeightColumn', line: table.headerLine, value: '' });
+  }
   const skippedRows: RowIssue[] = [];
   for (const row of table.rows) {
     const rejection = addRow(state, row, unit);

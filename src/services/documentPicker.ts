@@ -1,6 +1,7 @@
 export interface PickedDocument {
   name: string;
   sizeBytes: number | null;
+  /** Rejects when the file cannot be copied or is not valid UTF-8. */
   readText(): Promise<string>;
 }
 

@@ -23,6 +23,7 @@ const LINK_TEMPLATES = [
   'https://www.google.co.uk/maps/place/12,+14+High+St/@LAT,LON,17z',
   'https://www.google.com/maps/@LAT,LON,3a,75y,90t/data=!3m6!1e1',
   'https://www.google.com/maps/dir/Home/Gym/@1.5,2.5,12z/data=!4m14!4m13!1m5!1m1!1s0x1:0x2!2m2!1d3.5!2d4.5!1m5!1m1!1s0x3:0x4!2m2!1dLON!2dLAT!3e2',
+  'https://www.google.com/maps/dir/Home/Gym/data=!4m14!4m13!1m5!1m4!1s0x1:0x2!8m2!3d3.5!4d4.5!1m5!1m4!1s0x3:0x4!8m2!3dLAT!4dLON!3e0',
   "https://www.google.com/maps/dir//'LAT,LON'/@1.5,2.5,12z",
   'https://www.google.com/maps/dir/?api=1&origin=1.5,2.5&destination=LAT%2CLON',
   'https://www.google.com/maps/@?api=1&map_action=pano&viewpoint=LAT,LON',
@@ -40,6 +41,7 @@ const LINK_TEMPLATES = [
   'https://www.openstreetmap.org/export/embed.html?bbox=1.5,2.5,3.5,4.5&amp;marker=LAT,LON',
   'https://www.openstreetmap.org/node/42#map=19/LAT/LON&layers=N',
   'https://osmand.net/map?pin=LAT,LON#15/1.5/2.5',
+  'https://osmand.net/map?start=1.5,2.5&finish=LAT,LON#9/3.5/4.5',
   'geo:LAT,LON,35;u=10',
   'GEO:1.5,2.5?q=LAT,LON(Gym)',
   'https://www.waze.com/live-map/directions?from=ll.1.5,2.5&to=ll.LAT%2CLON',
@@ -54,6 +56,7 @@ const LINK_TEMPLATES = [
   'https://mapy.cz/zakladni?source=coor&id=LON%2CLAT&x=1.5&y=2.5',
   'https://www.geoportail.gouv.fr/carte?c=LON,LAT&z=17',
   'https://2gis.ru/geo/LON,LAT?m=1.5,2.5/16',
+  'https://maps.urbi.ae/dubai/geo/LON%2CLAT',
 ];
 
 const positionArbitrary = fc
@@ -87,6 +90,9 @@ test.each([
   ],
   ['https://plus.codes/8FW4V75V+8Q', 48.85831, 2.29444],
   ['https://waze.com/ul/hu4pruydqq', 57.64911, 10.40744],
+  ['https://www.waze.com/live-map?h=u4pruydqq', 57.64911, 10.40744],
+  [`https://share.here.com/p/s-${btoa('id=;lat=48.85;lon=-2.35;n=Gym')}`, 48.85, -2.35],
+  [`https://share.here.com/p/e-${btoa('{"latitude":48.85,"longitude":2.35}')}`, 48.85, 2.35],
   ['https://osm.org/go/0EEQjEEb?m=', 51.5111, 0.0546],
   ['https://omaps.app/B4srhdHVVt/Gym', 64.5234, 12.1234],
 ])('decodes %s', (url, lat, lon) => {
@@ -112,6 +118,10 @@ test.each([
   'https://maps.apple.com/?q=12+14,+rue+Haute',
   'https://maps.apple.com/?ll=48.85,200.5',
   'https://www.google.com/maps/dir/48.85,2.35/Nantes/@48.1,0.4,8z',
+  'https://www.google.com/maps/dir/Home/Gym/data=!1m5!1m1!1s0x1:0x2!2m2!1d2.35!2d48.85!1m2!1m1!1s0x3:0x4',
+  'https://mapy.com/en/turisticka?planovani-trasy&rc=9abc&x=2.35&y=48.85',
+  'https://maps.example/directions?q=Home%7CGym#15/48.85/2.35',
+  'https://share.here.com/p/s-abcde',
   'https://www.openstreetmap.org/?mlat=48.85',
   'https://shop.example/?q=12,50',
 ])('finds no position in %s', text => {

@@ -1,9 +1,10 @@
 import { EXERCISE_NAME_MAX_LENGTH, type Exercise } from '../api/training';
+import { findCatalogExercise } from '../catalog/exercises';
 import type { MeasureUnit } from '../categories';
 import { groupBy } from '../history/groupBy';
 import { foldText, truncateText } from '../text';
 import type { CsvWorkout } from '../workoutCsv';
-import type { CsvSet } from './setRow';
+import { isAssistedExercise, type CsvSet } from './setRow';
 
 /** One distinct exercise of a file. */
 export interface ExerciseMatch {
@@ -25,13 +26,19 @@ const ALIASES: Record<string, string[]> = {
   'knee-push-up': ['Kneeling Push Up'],
   'l-sit': ['L-Sit Hold'],
   'lying-leg-raise': ['Flat Leg Raise'],
+  'nordic-curl': ['Nordic Hamstrings Curls'],
   row: ['Australian Pull Up'],
+  'side-plank': ['Planche Latérale'],
   'support-knee-raise': ["Knee Raise (Captain's Chair)", 'Knee Raise Parallel Bars'],
   'wide-pull-up': ['Wide Grip Pull Up'],
 };
 
 // A set carries its load, so "Pull Up (Weighted)" is the pull-up.
 const LOAD_WORD_PATTERN = /^(weighted|assisted|bodyweight|lestee?|assistee?)$/;
+
+// In a gym log, these names with a weight mean the barbell, dumbbell or machine lift.
+const GYM_HOMONYM_IDS = ['squat', 'pullover', 'incline-row', 'calf-raise', 'crunch'];
+const BODYWEIGHT_NAME_PATTERN = /weighted|bodyweight|lest[eé]/i;
 
 /** Returns spellings of `name` that ignore case, accents, plurals, and spacing or word order. */
 function listNameKeys(name: string, unit: MeasureUnit): string[] {
@@ -43,15 +50,29 @@ function listNameKeys(name: string, unit: MeasureUnit): string[] {
   return spellings.filter(Boolean).map(spelling => `${unit}:${spelling}`);
 }
 
-function indexExercises(exercises: Exercise[]): Map<string, string> {
-  const idsByKey = new Map<string, string>();
+function indexExercises(exercises: Exercise[]): Map<string, string[]> {
+  const idsByKey = new Map<string, string[]>();
   for (const { id, name, unit } of exercises) {
     const names = [name.en, name.fr, ...(ALIASES[id] ?? [])];
-    for (const key of names.flatMap(text => listNameKeys(text, unit))) {
-      if (!idsByKey.has(key)) idsByKey.set(key, id);
+    for (const key of new Set(names.flatMap(text => listNameKeys(text, unit)))) {
+      idsByKey.set(key, [...(idsByKey.get(key) ?? []), id]);
     }
   }
   return idsByKey;
+}
+
+/** True when `sets` may be another movement than the catalog exercise that shares their name. */
+function isAmbiguousMatch(exerciseId: string, name: string, sets: CsvSet[]): boolean {
+  if (!findCatalogExercise(exerciseId)) return false;
+  // "Planche" is Hevy's French name for the plank.
+  if (foldText(name) === 'planche') return true;
+  // Without its negative load, an assisted set would count as an unassisted one.
+  if (isAssistedExercise(name)) return sets.every(set => !set.loadKg);
+  return (
+    GYM_HOMONYM_IDS.includes(exerciseId) &&
+    !BODYWEIGHT_NAME_PATTERN.test(name) &&
+    sets.some(set => set.loadKg)
+  );
 }
 
 function getSetUnit(set: CsvSet): MeasureUnit {
@@ -72,11 +93,11 @@ export function matchExercises(workouts: CsvWorkout[], exercises: Exercise[]): E
     const [set] = sets;
     const name = truncateText(set.exerciseName, EXERCISE_NAME_MAX_LENGTH).trim();
     const unit = getSetUnit(set);
-    const candidateIds = [
-      set.exerciseId,
-      ...listNameKeys(name, unit).map(nameKey => idsByKey.get(nameKey)),
-    ];
-    const exerciseId = candidateIds.find(id => id !== undefined && knownIds.has(id)) ?? null;
+    const statedId = set.exerciseId && knownIds.has(set.exerciseId) ? set.exerciseId : undefined;
+    const matchedId = listNameKeys(name, unit)
+      .flatMap(nameKey => idsByKey.get(nameKey) ?? [])
+      .find(id => !isAmbiguousMatch(id, name, sets));
+    const exerciseId = statedId ?? matchedId ?? null;
     matches.push({ key, name, unit, setCount: sets.length, exerciseId });
   }
   return matches.sort((a, b) => b.setCount - a.setCount);

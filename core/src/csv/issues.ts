@@ -3,7 +3,6 @@ export type FileIssueReason =
   | 'missingDateColumn'
   | 'missingExerciseColumn'
   | 'missingRepsColumn'
-  | 'invalidEncoding'
   | 'invalidQuotes'
   | 'ambiguousDate';
 
@@ -19,7 +18,7 @@ export type RowIssueReason =
   | 'outOfRange'
   | 'tooManySets'
   | 'invalidDuration'
-  | 'invalidCharacters';
+  | 'missingWeightColumn';
 
 /** `line` counts from 1, as in a text editor. `value` is the text at fault. */
 export interface CsvIssue<Reason> {

@@ -1,6 +1,9 @@
 import type { WeightUnit } from '../profile';
 import type { Rejection } from './issues';
 
+// The patterns below backtrack, so longer text is rejected before it reaches them.
+const MAX_TEXT_LENGTH = 64;
+
 const BLANK_PATTERN = /^(|[-–—]|n\/?a|nan|null|none)$/i;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Groups 1 and 3 are the integer and fraction digits; group 2 is the thousands separator. */
@@ -26,6 +29,7 @@ export function parseWeightUnit(text: string): WeightUnit | undefined {
 
 /** Returns every value that `text` can mean, smallest magnitude first: "1,200" gives two. */
 function listReadings(text: string): number[] {
+  if (text.length > MAX_TEXT_LENGTH) return [];
   const asciiText = text.normalize('NFKC').replace('−', '-');
   const readings = DECIMAL_PATTERN.test(asciiText) ? [Number(asciiText.replace(',', '.'))] : [];
   const [, integerPart, , fraction = '0'] = GROUPED_PATTERN.exec(asciiText) ?? [];
@@ -44,6 +48,7 @@ export function parseNumber(text: string, maxValue: number): number | Rejection 
 
 /** Reads "3900", "1:05:00", "1h 5m", "1h05" or "65 min". Returns null for anything else. */
 export function parseDurationSec(text: string): number | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
   const plainSeconds = listReadings(text).at(-1);
   if (plainSeconds !== undefined) return plainSeconds;
 

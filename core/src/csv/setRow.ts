@@ -28,6 +28,10 @@ const WEIGHT_SUFFIX_PATTERN = /\s?(kgs?|lbs?)$/i;
 /** A number, or a set type. Any other word is Strong's "Rest Timer" or "Note", in any language. */
 const SET_ORDER_PATTERN = /^.?$|\d|warm|drop|fail|normal/i;
 
+export function isAssistedExercise(name: string): boolean {
+  return ASSISTED_PATTERN.test(name) && !UNASSISTED_PATTERN.test(name);
+}
+
 function readLoad(
   table: Table,
   row: TableRow,
@@ -45,10 +49,7 @@ function readLoad(
 
   // Strong and Hevy write assistance as a positive weight. Traction's export signs it.
   const name = getCell(table, row, 'exerciseName');
-  const isAssistance =
-    !('exerciseId' in table.indexes) &&
-    ASSISTED_PATTERN.test(name) &&
-    !UNASSISTED_PATTERN.test(name);
+  const isAssistance = !('exerciseId' in table.indexes) && isAssistedExercise(name);
   return {
     loadKg: convertToKg(isAssistance ? -Math.abs(weight) : weight, unit),
     usesDefaultUnit: statedUnit === undefined,

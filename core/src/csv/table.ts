@@ -1,14 +1,13 @@
 import Papa from 'papaparse';
-import { readColumnLayout, STRONG_LAYOUT, type Column, type ColumnLayout } from './columns';
+import { readColumnLayout, type Column, type ColumnLayout } from './columns';
 import { WorkoutCsvError } from './issues';
-import { parseDurationSec } from './numbers';
+import { findStrongLayout } from './strongLayouts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 50;
 const MIN_KNOWN_COLUMNS = 3;
-const STRONG_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d \d\d?:\d\d/;
-// Strong's 9 fixed columns and RPE, with or without its two notes columns.
-const STRONG_COLUMN_COUNTS = [10, 12];
+// Header detection parses each line once per delimiter, so it reads only the start of a line.
+const MAX_HEADER_LENGTH = 32_768;
 
 export interface TableRow {
   line: number;
@@ -16,6 +15,7 @@ export interface TableRow {
 }
 
 export interface Table extends ColumnLayout {
+  headerLine: number;
   /** A row with more cells has a value that an unquoted delimiter split in two. */
   maxCellCount: number;
   rows: TableRow[];
@@ -31,35 +31,20 @@ export function getCell({ indexes }: ColumnLayout, { cells }: TableRow, column: 
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
-/** True for text that was not UTF-8 before it was decoded. */
-export function hasEncodingErrors(text: string): boolean {
-  return text.includes('\uFFFD');
-}
-
-function splitLine(text: string, delimiter: string): string[] {
-  return (Papa.parse<string[]>(text, { delimiter }).data[0] ?? []).map(cell => cell.trim());
+function splitLine(line: string | undefined, delimiter: string): string[] {
+  const { data } = Papa.parse<string[]>((line ?? '').slice(0, MAX_HEADER_LENGTH), { delimiter });
+  return (data[0] ?? []).map(cell => cell.trim());
 }
 
 function countKnownColumns({ layout }: Header): number {
   return Object.keys(layout.indexes).length;
 }
 
-function isStrongDataRow(cells: string[]): boolean {
-  const [start = '', , duration = ''] = cells;
-  return STRONG_TIMESTAMP_PATTERN.test(start) && parseDurationSec(duration) !== null;
-}
-
-/** Reads line `index` as a header. Names in an unknown language fall back to Strong's order. */
 function readHeaderCandidate(lines: string[], index: number, delimiter: string): Header {
-  const cells = splitLine(lines[index] ?? '', delimiter);
+  const cells = splitLine(lines[index], delimiter);
   const namedLayout = readColumnLayout(cells);
-  const isTranslatedStrongHeader =
-    STRONG_COLUMN_COUNTS.includes(cells.indexOf('RPE') + 1) &&
-    Object.entries(namedLayout.indexes).every(
-      ([column, columnIndex]) => STRONG_LAYOUT.indexes[column as Column] === columnIndex,
-    ) &&
-    isStrongDataRow(splitLine(lines[index + 1] ?? '', delimiter));
-  const layout = isTranslatedStrongHeader ? { ...namedLayout, ...STRONG_LAYOUT } : namedLayout;
+  const firstRowCells = splitLine(lines[index + 1], delimiter);
+  const layout = findStrongLayout(cells, namedLayout, firstRowCells) ?? namedLayout;
   return { line: index + 1, cells, layout, delimiter };
 }
 
@@ -70,10 +55,12 @@ function findHeader(lines: string[]): Header {
       DELIMITERS.map(delimiter => readHeaderCandidate(lines, index, delimiter)),
     )
     .reduce((best, other) => (countKnownColumns(other) > countKnownColumns(best) ? other : best));
-  const { line, layout, cells } = header;
-  if (cells.some(hasEncodingErrors)) throw new WorkoutCsvError('invalidEncoding', line);
-  if (countKnownColumns(header) < MIN_KNOWN_COLUMNS)
+  const { line, layout } = header;
+  // A row of "4 sets of 8" would be read as one set.
+  const hasRowPerExercise = 'setCount' in layout.indexes && !('setOrder' in layout.indexes);
+  if (countKnownColumns(header) < MIN_KNOWN_COLUMNS || hasRowPerExercise) {
     throw new WorkoutCsvError('unknownFormat', line);
+  }
   if (!('start' in layout.indexes)) throw new WorkoutCsvError('missingDateColumn', line);
   if (!('exerciseName' in layout.indexes)) throw new WorkoutCsvError('missingExerciseColumn', line);
   if (!('reps' in layout.indexes)) throw new WorkoutCsvError('missingRepsColumn', line);
@@ -120,5 +107,5 @@ export function readTable(text: string): Table {
     ({ cells }) => cells.length > header.cells.length && cells.at(-1) === '',
   );
   const maxCellCount = header.cells.length + (hasTrailingDelimiter ? 1 : 0);
-  return { ...header.layout, maxCellCount, rows };
+  return { ...header.layout, headerLine: header.line, maxCellCount, rows };
 }

@@ -1,12 +1,13 @@
 import type { Coordinates } from '../geo';
 import { parseLatLon, parseLonLat } from './coordinateText';
 import { decodeInterleavedCode, GE0, GEOHASH, OSM_SHORT_LINK } from './gridCodes';
+import { readHerePlace } from './herePlace';
 import { getParam, listPathSegments, type Link } from './link';
 
 /** The positions that a link may hold, best first: the place, then the viewport. */
 type Candidates = (Coordinates | null)[];
 
-const DESTINATION_PARAMS = ['destination', 'daddr', 'to', 'endcoord'];
+const DESTINATION_PARAMS = ['destination', 'daddr', 'to', 'endcoord', 'finish'];
 const PLACE_PARAMS = ['coordinate', 'q', 'query', 'where1', 'pin', 'marker', 'markers', 'latlng'];
 const VIEWPORT_PARAMS = ['viewpoint', 'cbll', 'll', 'center', 'cp', 'map', 'sll', 'near'];
 const AXIS_PARAMS = [
@@ -52,11 +53,12 @@ function readCommonFormats(link: Link): Candidates {
 function readGoogleRoute(routePath: string): Candidates {
   const [stopsPath = ''] = routePath.split(/\/(?:@|data=|am=)/);
   const [, ...laterStops] = stopsPath.split('/');
-  // In `data`, a named stop is `!2m2!1d<lon>!2d<lat>` and any other stop is `!1m0`.
-  const finalStopsData = routePath.split('!1m0').at(-1) ?? '';
+  // In `data`, each stop starts with `!1m`. A position before the last one is an earlier stop.
+  const finalStopData = routePath.split('!1m').at(-1) ?? '';
   return [
     parseLatLon(laterStops.filter(Boolean).at(-1)?.replace(/^'|'$/g, '')),
-    parseLonLat(findLastPair(finalStopsData, /!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)/g)),
+    parseLonLat(findLastPair(finalStopData, /!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)/g)),
+    parseLatLon(findLastPair(finalStopData, /!8m2!3d(-?[\d.]+)!4d(-?[\d.]+)/g)),
   ];
 }
 
@@ -84,7 +86,8 @@ function readOrganicMaps(link: Link): Candidates {
 }
 
 function readWaze(link: Link): Candidates {
-  const geohash = /^\/ul\/h([0-9b-hjkmnp-z]{6,12})$/.exec(link.path)?.[1];
+  const code = /^\/ul\/h(.+)/.exec(link.path)?.[1] ?? getParam(link, 'h');
+  const geohash = /^[0-9b-hjkmnp-z]{6,12}$/.exec(code)?.[0];
   return [
     decodeInterleavedCode(GEOHASH, geohash),
     ...readCommonFormats(link),
@@ -106,7 +109,7 @@ function readBing(link: Link): Candidates {
 function readHere(link: Link): Candidates {
   const lastStop = parseLatLon(getLastPart(listPathSegments(link).at(-1) ?? '', ':'));
   const isRoute = /^\/(r|directions)\//.test(link.path);
-  return isRoute ? [lastStop] : [lastStop, ...readCommonFormats(link)];
+  return isRoute ? [lastStop] : [lastStop, readHerePlace(link), ...readCommonFormats(link)];
 }
 
 function readYandex(link: Link): Candidates {
@@ -118,6 +121,8 @@ function readYandex(link: Link): Candidates {
 }
 
 function readMapy(link: Link): Candidates {
+  // The stops of a route are in a proprietary encoding, and its viewport is not the destination.
+  if (link.params.has('rc')) return [];
   return [
     ...['id', 'end', 'center'].map(name => parseLonLat(getParam(link, name))),
     parseLatLon(getParam(link, 'q')),
@@ -134,6 +139,7 @@ function read2Gis(link: Link): Candidates {
 }
 
 function readOtherHost(link: Link): Candidates {
+  if (listPathSegments(link).includes('directions')) return readParams(link, DESTINATION_PARAMS);
   // On a site that may not be a map, two whole numbers are more likely a price or a page range.
   return readCommonFormats(link).filter(
     position => !Number.isInteger(position?.lat) || !Number.isInteger(position?.lon),
@@ -151,7 +157,7 @@ const READERS: [hostPattern: RegExp, read: (link: Link) => Candidates][] = [
   [/(^|\.)yandex\./, readYandex],
   [/(^|\.)mapy\.(com|cz)$/, readMapy],
   [/(^|\.)(geoportail|cartes)\.gouv\.fr$/, readGeoportail],
-  [/(^|\.)2gis\./, read2Gis],
+  [/(^|\.)(2gis|urbi(-\w\w)?)\./, read2Gis],
 ];
 
 export function readLinkPosition(link: Link): Coordinates | null {

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geo';
 import { foldText } from '../text';
-import { readDataEsRows, type DataEsColumn, type DataEsRow } from './dataEsTable';
+import { mapDataEsRows, type DataEsColumn, type DataEsRow } from './dataEsTable';
 import {
   assertValidPosition,
   cleanText,
@@ -94,6 +94,7 @@ function readRow(row: DataEsRow): PlaceFeature | SkipReason {
   if (WEIGHTS_ROOM_PATTERN.test(kind)) return 'weightsRoom';
   if (!PARK_KIND_PATTERN.test(kind)) return 'unrelated';
   if (readBoolean(row, 'isOpenAccess') === false) return 'notPublic';
+  if (readBoolean(row, 'isOutOfService')) return 'disused';
   const position = readPosition(row);
   if (!position) return 'noPosition';
   if (!row.getCell('id')) throw new PlaceFileError(`${row.location}: equip_numero is empty.`);
@@ -113,5 +114,5 @@ function readRow(row: DataEsRow): PlaceFeature | SkipReason {
 
 /** Reads the French register of sports facilities. It lists no apparatus. */
 export function readDataEsCsv(text: string): PlaceFile {
-  return { source: 'data-es', entries: readDataEsRows(text).map(readRow) };
+  return { source: 'data-es', entries: mapDataEsRows(text, readRow) };
 }

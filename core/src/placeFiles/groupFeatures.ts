@@ -1,3 +1,4 @@
+import type { PlaceType } from '../equipment';
 import { computeDistanceMeters, type Coordinates } from '../geo';
 import { foldText } from '../text';
 import type { PlaceFeature } from './placeFile';
@@ -8,12 +9,19 @@ const EARTH_RADIUS_METERS = 6_371_000;
 // A larger cube makes it likelier that the neighborhood of a feature fits in one.
 const CUBE_SIZE_METERS = 120;
 
+// Five decimals of a degree are about one meter.
+const SEARCH_POSITION_DECIMALS = 5;
+
 type Identity = Pick<PlaceFeature, 'type' | 'name'>;
+
+/** Empty for a park, whose stations are named after exercises. */
+function getGymName({ type, name }: Identity): string {
+  return type === 'gym' ? foldText(name) : '';
+}
 
 /** Neighboring stations are one park. Neighboring gyms are distinct when their names differ. */
 export function canJoin(a: Identity, b: Identity): boolean {
-  if (a.type !== b.type) return false;
-  return a.type === 'park' || !a.name || !b.name || foldText(a.name) === foldText(b.name);
+  return a.type === b.type && (!a.name || !b.name || getGymName(a) === getGymName(b));
 }
 
 /** Keys of the cubes within `meters`. Unlike a grid of degrees, cubes have no pole or antimeridian. */
@@ -31,14 +39,33 @@ function listCubeKeys({ lat, lon }: Coordinates, meters: number): string[] {
   return xs.flatMap(x => ys.flatMap(y => zs.map(z => `${x},${y},${z}`)));
 }
 
-function indexByCube(features: PlaceFeature[]): Map<string, Set<PlaceFeature>> {
-  const cubes = new Map<string, Set<PlaceFeature>>();
+function buildBucketKey(type: PlaceType, gymName: string, locationKey: string): string {
+  return `${type}|${gymName}|${locationKey}`;
+}
+
+/** Buckets by type, gym name and cube, so that a search only visits features that can join. */
+function indexFeatures(features: PlaceFeature[]): Map<string, Set<PlaceFeature>> {
+  const buckets = new Map<string, Set<PlaceFeature>>();
   for (const feature of features) {
-    for (const key of listCubeKeys(feature, 0)) {
-      cubes.set(key, (cubes.get(key) ?? new Set<PlaceFeature>()).add(feature));
+    for (const cubeKey of listCubeKeys(feature, 0)) {
+      const key = buildBucketKey(feature.type, getGymName(feature), cubeKey);
+      buckets.set(key, (buckets.get(key) ?? new Set<PlaceFeature>()).add(feature));
     }
   }
-  return cubes;
+  return buckets;
+}
+
+/** An unnamed gym searches for no named one, so it cannot link two gyms with different names. */
+function listNeighborBucketKeys(feature: PlaceFeature): string[] {
+  const gymNames = [...new Set([getGymName(feature), ''])];
+  const cubeKeys = listCubeKeys(feature, JOIN_DISTANCE_METERS);
+  return gymNames.flatMap(name => cubeKeys.map(key => buildBucketKey(feature.type, name, key)));
+}
+
+/** Features with the same key have the same neighbors, to about one meter. */
+function getSearchKey(feature: PlaceFeature): string {
+  const position = [feature.lat, feature.lon].map(value => value.toFixed(SEARCH_POSITION_DECIMALS));
+  return buildBucketKey(feature.type, getGymName(feature), position.join());
 }
 
 /**
@@ -46,23 +73,26 @@ function indexByCube(features: PlaceFeature[]): Map<string, Set<PlaceFeature>> {
  * but never starts or extends one, so a lone sign is in no group.
  */
 export function groupFeatures(features: PlaceFeature[]): PlaceFeature[][] {
-  const ungroupedByCube = indexByCube(features);
+  const ungroupedBuckets = indexFeatures(features);
+  const searchedKeys = new Set<string>();
 
   function takeNeighbors(feature: PlaceFeature): PlaceFeature[] {
-    if (feature.role === 'sign') return [];
-    return listCubeKeys(feature, JOIN_DISTANCE_METERS).flatMap(key => {
-      const cube = ungroupedByCube.get(key) ?? new Set();
-      const neighbors = [...cube].filter(
-        other =>
-          computeDistanceMeters(feature, other) <= JOIN_DISTANCE_METERS && canJoin(feature, other),
+    const searchKey = getSearchKey(feature);
+    if (feature.role === 'sign' || searchedKeys.has(searchKey)) return [];
+    searchedKeys.add(searchKey);
+    return listNeighborBucketKeys(feature).flatMap(key => {
+      const bucket = ungroupedBuckets.get(key) ?? new Set();
+      const neighbors = [...bucket].filter(
+        other => computeDistanceMeters(feature, other) <= JOIN_DISTANCE_METERS,
       );
-      neighbors.forEach(neighbor => cube.delete(neighbor));
+      neighbors.forEach(neighbor => bucket.delete(neighbor));
       return neighbors;
     });
   }
 
   const groups: PlaceFeature[][] = [];
-  for (const feature of features) {
+  // Named gyms go first, to take their unnamed neighbors before those form groups of their own.
+  for (const feature of [...features.filter(getGymName), ...features]) {
     // A breadth-first search: the loop also visits the members that it appends.
     const group = takeNeighbors(feature);
     for (const member of group) takeNeighbors(member).forEach(neighbor => group.push(neighbor));

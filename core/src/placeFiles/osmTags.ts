@@ -6,23 +6,26 @@ export type OsmTags = Record<string, unknown>;
 
 const CALISTHENICS_VALUES = ['calisthenics', 'calisthenetics', 'street_workout', 'workout'];
 // Values of `fitness_station` that name no apparatus.
-const GENERIC_VALUES = [...CALISTHENICS_VALUES, 'yes', 'no', 'multi', 'fitness', 'running'];
+const GENERIC_VALUES = [
+  ...CALISTHENICS_VALUES,
+  'yes',
+  'no',
+  'multi',
+  'fitness',
+  'fitness_station',
+  'street_workout_park',
+  'running',
+];
+// Clubs, shops and halls also carry a `sport` tag.
+const OTHER_FEATURE_KEYS = ['leisure', 'club', 'shop', 'amenity', 'building'];
 const APPARATUS_KEY_PREFIX = 'fitness_station:';
 
 const APPARATUS_VALUES: Record<Equipment, string[]> = {
-  bars: [
-    'horizontal_bar',
-    'horizontal_bars',
-    'pull_up',
-    'pull_up_bar',
-    'chin_up',
-    'horizontal_ladder',
-    'monkey_bars',
-  ],
-  dips: ['parallel_bars', 'parallel_bar', 'dip', 'dips', 'dip_bars', 'dip_station'],
-  parallettes: ['parallettes', 'push_up', 'push_up_bars'],
-  rings: ['rings', 'gymnastic_rings'],
-  wallbars: ['wall_bars', 'stall_bars', 'swedish_ladder'],
+  bars: ['horizontal_bar', 'pull_up', 'horizontal_ladder', 'monkey_bars'],
+  dips: ['parallel_bars', 'dip_bench', 'dip', 'dips'],
+  parallettes: ['parallettes', 'push_up'],
+  rings: ['rings'],
+  wallbars: ['wall_bars'],
   other: [],
 };
 
@@ -78,7 +81,9 @@ function hasValue(tags: OsmTags, key: string, values: string[]): boolean {
 function findPlaceType(tags: OsmTags): PlaceType | null {
   if (hasValue(tags, 'leisure', ['fitness_centre'])) return 'gym';
   if (hasValue(tags, 'leisure', ['fitness_station'])) return 'park';
-  const isPitch = !tags.leisure || hasValue(tags, 'leisure', ['pitch', 'playground']);
+  const isPitch =
+    hasValue(tags, 'leisure', ['pitch', 'playground']) ||
+    !OTHER_FEATURE_KEYS.some(key => tags[key]);
   return isPitch && hasValue(tags, 'sport', CALISTHENICS_VALUES) ? 'park' : null;
 }
 

@@ -9,7 +9,7 @@ import { PlaceFileError, type PlaceFile } from './placeFile';
 const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 
 const elementSchema = positionSchema.partial().extend({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   id: z.int(),
   tags: z.record(z.string(), z.unknown()).nullish(),
   center: positionSchema.nullish(),

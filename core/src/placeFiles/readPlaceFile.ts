@@ -12,8 +12,7 @@ function parseJson(text: string): object {
 }
 
 /** Detects the format from the content. Throws `PlaceFileError` for a file that it cannot read. */
-export function readPlaceFile(fileText: string): PlaceFile {
-  const text = fileText.replace(/^\ufeff/, '');
+export function readPlaceFile(text: string): PlaceFile {
   if (text.trim() === '') throw new PlaceFileError('The file is empty.');
   if (!/^\s*[{[]/.test(text)) return readDataEsCsv(text);
 

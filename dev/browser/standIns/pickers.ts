@@ -64,6 +64,13 @@ export const mediaPicker: MediaPicker = {
 export const documentPicker: DocumentPicker = {
   async pickCsv() {
     const [file] = await chooseFiles('.csv,.tsv,.txt', 1);
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    if (!file) return null;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      // Like the phone's decoder, this rejects invalid UTF-8.
+      readText: async () =>
+        new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
+    };
   },
 };

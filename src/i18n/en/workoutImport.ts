@@ -12,6 +12,7 @@ export const workoutImport = {
   pickFile: 'Choose a CSV file',
   pickOtherFile: 'Choose another file',
   fileTooLarge: 'This file is over {{count}} MB. Split it and import each part.',
+  fileUnreadable: 'This file cannot be opened. Save it to your phone as “CSV UTF-8” and try again.',
   fileIssueTitle: 'This file cannot be read',
   fileIssues: {
     unknownFormat:
@@ -20,7 +21,6 @@ export const workoutImport = {
     missingExerciseColumn:
       'Line {{line}}: the exercise name column is missing. Export the file again.',
     missingRepsColumn: 'Line {{line}}: the reps column is missing. Export the file again.',
-    invalidEncoding: 'Line {{line}}: some characters are unreadable. Save the file as “CSV UTF-8”.',
     invalidQuotes:
       'Line {{line}}: a quotation mark is misplaced or never closed. Fix it, or export the file again.',
     ambiguousDate: 'Line {{line}}: “{{value}}” can be read in two ways.',
@@ -64,7 +64,7 @@ export const workoutImport = {
     outOfRange: 'The reps, time, load or rest are outside what a set can hold.',
     tooManySets: 'This workout already has the most sets that it can hold.',
     invalidDuration: 'The duration is unreadable or too long. The workout is kept without it.',
-    invalidCharacters: 'Some characters are unreadable. Save the file as “CSV UTF-8” to keep them.',
+    missingWeightColumn: 'No weight column was found. The sets are kept without a load.',
   },
   start_one: 'Import {{count, number}} workout',
   start_other: 'Import {{count, number}} workouts',

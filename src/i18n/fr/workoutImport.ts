@@ -15,6 +15,8 @@ export const workoutImport: Translation<typeof english> = {
   pickFile: 'Choisir un fichier CSV',
   pickOtherFile: 'Choisir un autre fichier',
   fileTooLarge: 'Ce fichier dépasse {{count}} Mo. Découpe-le et importe chaque partie.',
+  fileUnreadable:
+    'Impossible d’ouvrir ce fichier. Enregistre-le sur ton téléphone en «\u00a0CSV UTF-8\u00a0» et réessaie.',
   fileIssueTitle: 'Ce fichier est illisible',
   fileIssues: {
     unknownFormat:
@@ -23,8 +25,6 @@ export const workoutImport: Translation<typeof english> = {
     missingExerciseColumn:
       'Ligne {{line}}\u00a0: il manque la colonne du nom de l’exercice. Refais l’export.',
     missingRepsColumn: 'Ligne {{line}}\u00a0: il manque la colonne des reps. Refais l’export.',
-    invalidEncoding:
-      'Ligne {{line}}\u00a0: des caractères sont illisibles. Enregistre le fichier en «\u00a0CSV UTF-8\u00a0».',
     invalidQuotes:
       'Ligne {{line}}\u00a0: un guillemet est mal placé ou jamais refermé. Corrige-le ou refais l’export.',
     ambiguousDate: 'Ligne {{line}}\u00a0: «\u00a0{{value}}\u00a0» peut se lire de deux façons.',
@@ -69,8 +69,7 @@ export const workoutImport: Translation<typeof english> = {
     outOfRange: 'Les reps, le temps, le lest ou le repos sortent des limites d’une série.',
     tooManySets: 'Cette séance a déjà le maximum de séries.',
     invalidDuration: 'La durée est illisible ou trop longue. La séance est gardée sans durée.',
-    invalidCharacters:
-      'Des caractères sont illisibles. Enregistre le fichier en «\u00a0CSV UTF-8\u00a0» pour les garder.',
+    missingWeightColumn: 'Aucune colonne de poids trouvée. Les séries sont gardées sans lest.',
   },
   start_one: 'Importer {{count, number}} séance',
   start_other: 'Importer {{count, number}} séances',

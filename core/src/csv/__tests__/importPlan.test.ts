@@ -10,20 +10,46 @@ function findMatchId(exerciseName, unit, exercises = CATALOG_EXERCISES) {
 }
 
 test.each([
-  ['Pull Up (Assisted)', 'reps', 'pull-up'],
+  ['Pull Up', 'reps', 'pull-up'],
   ['PULLUPS', 'reps', 'pull-up'],
   ['Chest Dip (Weighted)', 'reps', 'dip'],
   ['Push Up (Knees)', 'reps', 'knee-push-up'],
   ['Squat (Bodyweight)', 'reps', 'squat'],
   ['Tractions lestées', 'reps', 'pull-up'],
   ['Handstand Hold', 'seconds', 'handstand'],
+  ['Nordic Hamstrings Curls', 'reps', 'nordic-curl'],
+  ['Dips Triceps', 'reps', 'dip'],
+  ['Planche Latérale', 'seconds', 'side-plank'],
+  ['Full Planche', 'seconds', 'planche'],
+  ['Planche', 'seconds', null],
+  ['Assisted Pistol Squats', 'reps', null],
+  ['Pull Up (Band)', 'reps', null],
   ['Squat (Barbell)', 'reps', null],
+  ['Pullover (Dumbbell)', 'reps', null],
+  ['Seated Dip Machine', 'reps', null],
+  ['Vertical Traction (Machine)', 'reps', null],
   ['Plank', 'reps', null],
 ])('%s in %s matches %s', (name, unit, expected) => {
   expect(findMatchId(name, unit)).toBe(expected);
 });
 
-test.each(['Bench Press (Barbell)', '💪'])(
+test.each([
+  ['Pull Up (Assisted)', -20, 'pull-up'],
+  ['Chest Dip', 20, 'dip'],
+  ['Squat (Bodyweight)', 10, 'squat'],
+  ['Squat', undefined, 'squat'],
+  ['Squat', 100, null],
+  ['Pullover', 20, null],
+])('%s with loadKg=%s matches %s', (exerciseName, loadKg, expected) => {
+  const [match] = matchExercises(
+    [{ sets: [{ exerciseName, reps: 5, loadKg }] }],
+    CATALOG_EXERCISES,
+  );
+
+  expect(match.exerciseId).toBe(expected);
+});
+
+test.each(['Bench Press (Barbell)', 'Assisted Pistol Squats', '💪'])(
   '%s matches the custom exercise of an earlier import',
   name => {
     const custom = { id: 'custom', unit: 'reps', name: { en: name, fr: name } };

@@ -39,6 +39,25 @@ test.each([
   expect(buildFromFeatures(first, second).sites).toHaveLength(2);
 });
 
+test('an unnamed gym does not link two gyms with different names', () => {
+  const { sites } = buildFromFeatures(
+    { type: 'gym', meters: 5 },
+    { type: 'gym', name: 'Alpha' },
+    { type: 'gym', name: 'Beta', meters: 10 },
+  );
+
+  expect(sites.map(site => site.name)).toEqual(['Alpha', 'Beta']);
+});
+
+test.each([
+  ['stations in two spots 35 m apart', index => ({ meters: (index % 2) * 35 }), 2],
+  ['differently named gyms in one spot', index => ({ type: 'gym', name: `Gym ${index}` }), 10_000],
+])('groups 10,000 %s', (_, buildFields, expectedSiteCount) => {
+  const features = Array.from({ length: 10_000 }, (_item, index) => buildFields(index));
+
+  expect(buildFromFeatures(...features).sites).toHaveLength(expectedSiteCount);
+});
+
 test('skips a sign only when no station is near', () => {
   const { sites, skipCounts } = buildFromFeatures(
     { role: 'sign', meters: 10 },

@@ -33,6 +33,29 @@ test('reads a street-workout area', () => {
   });
 });
 
+test('reads an export with labels as headers', () => {
+  const row = {
+    "Numéro de l'équipement sportif": ROW.equip_numero,
+    "Nom de l'installation sportive": ROW.inst_nom,
+    "Nom de l'équipement sportif": ROW.equip_nom,
+    "Type d'équipement sportif": ROW.equip_type_name,
+    Adresse: ROW.inst_adresse,
+    'Commune nom': ROW.new_name,
+    "Equipement d'accès libre": 'true',
+    "Eclairage de l'aire d'évolution": 'true',
+    Longitude: '5.25',
+    Latitude: '43.5',
+  };
+
+  expect(readPlaceFile(Papa.unparse([row], { delimiter: ';' })).entries).toEqual([
+    { ...readRow(), amenities: ['lighting'] },
+  ]);
+});
+
+test('prefers equip_pmr_aire to equip_pmr_acc for wheelchair access', () => {
+  expect(readRow({ equip_pmr_aire: 'false' }).amenities).toEqual([]);
+});
+
 test('reads a fitness trail as a park', () => {
   expect(readRow({ equip_type_name: 'Parcours sportif/santé' }).type).toBe('park');
 });
@@ -41,6 +64,7 @@ test.each([
   [{ equip_type_name: 'Salle de musculation/cardiotraining' }, 'weightsRoom'],
   [{ equip_type_name: 'Court de tennis' }, 'unrelated'],
   [{ equip_acc_libre: 'FAUX' }, 'notPublic'],
+  [{ inst_hs_bool: 'Oui' }, 'disused'],
   [{ coordonnees: '' }, 'noPosition'],
 ])('skips %j as %s', (cells, reason) => {
   expect(readRow(cells)).toBe(reason);
@@ -54,7 +78,7 @@ test.each([{ coordonnees: '43.5, 5.25' }, { coordonnees: '', equip_y: '43,5', eq
 );
 
 test('reads a file that a spreadsheet saved with a title, semicolons and blank rows', () => {
-  const text = `\ufeffExport;;\r\n\r\n${Papa.unparse([ROW], { delimiter: ';' })}\r\n;;;\r\n`;
+  const text = `Export;;\r\n\r\n${Papa.unparse([ROW], { delimiter: ';' })}\r\n;;;\r\n`;
 
   expect(readPlaceFile(text).entries).toEqual([readRow()]);
 });

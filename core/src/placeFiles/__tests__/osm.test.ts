@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   [{ leisure: 'pitch', sport: 'tennis' }, 'unrelated'],
+  [{ club: 'sport', sport: 'calisthenics' }, 'unrelated'],
   [{ ...STATION_TAGS, access: 'private' }, 'notPublic'],
   [{ ...STATION_TAGS, access: 'customers' }, 'notPublic'],
   [{ ...STATION_TAGS, disused: 'yes' }, 'disused'],
@@ -50,7 +51,9 @@ test.each([
   [{ 'fitness_station:wall_bars': 'yes', 'fitness_station:rings': 'no' }, ['wallbars']],
   [{ fitness_station: 'push-up;rower' }, ['parallettes', 'other']],
   [{ playground: 'horizontal_bar' }, ['bars']],
+  [{ fitness_station: 'dip_bench' }, ['dips']],
   [{ fitness_station: 'yes' }, []],
+  [{ fitness_station: 'fitness_station' }, []],
 ])('maps %j to the equipment %j', (tags, equipment) => {
   expect(readTags({ ...STATION_TAGS, ...tags }).equipment).toEqual(equipment);
 });

@@ -81,12 +81,13 @@ export function useCsvPreview(): CsvPreviewState {
       });
       return;
     }
+    const text = await document.readText().catch(() => null);
+    if (text === null) {
+      showToast({ message: t('workoutImport.fileUnreadable'), tone: 'error' });
+      return;
+    }
     setChosenIds({});
-    await readSource({
-      name: document.name,
-      text: await document.readText(),
-      options: { unit: weightUnit },
-    });
+    await readSource({ name: document.name, text, options: { unit: weightUnit } });
   }
 
   const pickMutation = useMutation({ mutationFn: pickSource, onError: error => showError(error) });

@@ -61,3 +61,13 @@ test('refuses a file over the size limit', async () => {
 
   expect(await screen.findByText(/over 30 MB/)).toBeOnTheScreen();
 });
+
+test('asks for UTF-8 when the file cannot be decoded', async () => {
+  const { services } = await renderHistoryScreen('ImportWorkouts');
+  const readText = () => Promise.reject(new Error('Invalid continuation byte'));
+  services.documentPicker.pickCsv.mockResolvedValue({ name: 'log.csv', sizeBytes: 9, readText });
+
+  await pressButton('Choose a CSV file');
+
+  expect(await screen.findByText(/CSV UTF-8/)).toBeOnTheScreen();
+});
