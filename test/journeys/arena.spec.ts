@@ -52,7 +52,7 @@ test('Acceptance 7: Pending record limit', async ({ server, openPhone }) => {
   await openForm(phone);
 
   await expect(phone.getText('You already have 3 records waiting for review')).toBeVisible();
-  await expect(phone.getButton('Send for review')).toBeDisabled();
+  await expect(phone.getButton('Send for validation')).toBeDisabled();
   await expect(createPendingRecord(server, athlete)).rejects.toThrow('too_many_pending_records');
 });
 
@@ -69,7 +69,7 @@ test('withdrawing a pending record unblocks the form', async ({ server, openPhon
   await expect(phone.getText('Record withdrawn')).toBeVisible();
   await phone.tapButton('Back');
 
-  await expect(phone.getButton('Send for review')).toBeEnabled();
+  await expect(phone.getButton('Send for validation')).toBeEnabled();
 });
 
 test('a rejected record shows its reason and prefills a new attempt', async ({
@@ -130,8 +130,8 @@ test.describe('with a video file', () => {
       athlete: await server.createAthlete({ displayName: 'Camille' }),
     });
     await fillForm(phone);
-    await phone.tapButton('Send for review');
-    await expect(phone.getText('In review')).toBeVisible();
+    await phone.tapButton('Send for validation');
+    await expect(phone.getText(/^Pending$/)).toBeVisible();
     await phone.tapButton('Back');
     await expect(phone.getText('First place is open')).toBeVisible();
 
@@ -185,13 +185,13 @@ test.describe('with a video file', () => {
     await phone.page.route('**/api/media', () => undefined, { times: 1 });
     await Promise.all([
       phone.page.waitForRequest('**/api/media'),
-      phone.tapButton('Send for review'),
+      phone.tapButton('Send for validation'),
     ]);
 
     await phone.tapButton('Cancel upload');
-    await phone.tapButton('Send for review');
+    await phone.tapButton('Send for validation');
 
-    await expect(phone.getText('In review')).toBeVisible();
+    await expect(phone.getText(/^Pending$/)).toBeVisible();
     expect(await listRecords(athlete)).toHaveLength(1);
   });
 
@@ -205,11 +205,11 @@ test.describe('with a video file', () => {
     await phone.page.route('**/api/records', route => route.fetch().then(() => route.abort()), {
       times: 1,
     });
-    await phone.tapButton('Send for review');
+    await phone.tapButton('Send for validation');
 
     await phone.tapButton('Retry');
 
-    await expect(phone.getText('In review')).toBeVisible();
+    await expect(phone.getText(/^Pending$/)).toBeVisible();
     expect([await listRecords(athlete), await listUploads(server)]).toMatchObject([[{}], [{}]]);
   });
 
@@ -220,13 +220,13 @@ test.describe('with a video file', () => {
     const phone = await openPhone({ athlete: await server.createAthlete() });
     await fillForm(phone);
     await phone.page.route('**/api/records', route => route.abort(), { times: 1 });
-    await phone.tapButton('Send for review');
+    await phone.tapButton('Send for validation');
     await expect(phone.getButton('Retry')).toBeVisible();
     await server.db.deleteFrom('media').execute();
 
     await phone.tapButton('Retry');
 
-    await expect(phone.getText('In review')).toBeVisible();
+    await expect(phone.getText(/^Pending$/)).toBeVisible();
     await expect(phone.getText('0:00 / 0:14')).toBeVisible();
   });
 

@@ -18,7 +18,7 @@ async function fillNewEventForm(phone) {
   await openEventList(phone);
   await phone.tapButton('Create an event');
   await phone.page.getByLabel('Title').fill('Morning dips');
-  await phone.tapButton('Choose a park');
+  await phone.tapButton('Choose a place');
   await phone.page
     .getByRole('dialog')
     .getByRole('button', { name: /Test Park/ })

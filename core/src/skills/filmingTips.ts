@@ -2,12 +2,12 @@ import type { LocalizedText } from '../locale';
 
 export const FILMING_TIPS = {
   barDiagonal: {
-    en: 'Film at 45°, about 4 m away, with the bar and your feet in frame on every rep.',
-    fr: 'Filme de trois quarts, à environ 4 m, avec la barre et tes pieds dans le cadre à chaque rep.',
+    en: 'Film at 45°, about 4\u00a0m away, with the bar and your feet in frame on every rep.',
+    fr: 'Filme de trois quarts, à environ 4\u00a0m, avec la barre et tes pieds dans le cadre à chaque rep.',
   },
   aboveBar: {
-    en: 'Hold the phone upright, about 5 m away, and leave room above the bar for your whole body.',
-    fr: 'Filme à la verticale, à environ 5 m, en laissant de la place au-dessus de la barre.',
+    en: 'Hold the phone upright, about 5\u00a0m away, and leave room above the bar for your whole body.',
+    fr: 'Filme à la verticale, à environ 5\u00a0m, en laissant de la place au-dessus de la barre.',
   },
   lockout: {
     en: 'Film from the side at chest height, so your elbows show at the top and the bottom.',
@@ -26,7 +26,7 @@ export const FILMING_TIPS = {
     fr: 'Filme à la verticale, de profil à hauteur de hanches, avec tout ton corps et le sol dans le cadre.',
   },
   front: {
-    en: 'Face the camera, about 4 m away, and keep the ground in frame to show what is level.',
-    fr: 'Place-toi face à l’objectif, à environ 4 m, et garde le sol dans le cadre comme repère.',
+    en: 'Face the camera, about 4\u00a0m away, and keep the ground in frame to show what is level.',
+    fr: 'Place-toi face à l’objectif, à environ 4\u00a0m, et garde le sol dans le cadre comme repère.',
   },
 } satisfies Record<string, LocalizedText>;

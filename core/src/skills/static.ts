@@ -18,7 +18,7 @@ export const STATIC_SKILLS: Skill[] = [
   },
   {
     id: 'straddle-front-lever',
-    name: { en: 'Straddle front lever', fr: 'Front lever straddle' },
+    name: { en: 'Straddle front lever', fr: 'Straddle front lever' },
     category: 'Static',
     unit: 'seconds',
     tierThresholds: [5, 10, 20, 34],
@@ -32,7 +32,7 @@ export const STATIC_SKILLS: Skill[] = [
   },
   {
     id: 'tuck-front-lever',
-    name: { en: 'Tuck front lever', fr: 'Front lever groupé' },
+    name: { en: 'Tuck front lever', fr: 'Tuck front lever' },
     category: 'Static',
     unit: 'seconds',
     tierThresholds: [10, 20, 35, 55],
@@ -46,7 +46,7 @@ export const STATIC_SKILLS: Skill[] = [
   },
   {
     id: 'planche',
-    name: { en: 'Planche', fr: 'Planche' },
+    name: { en: 'Planche', fr: 'Full planche' },
     category: 'Static',
     unit: 'seconds',
     tierThresholds: [2, 5, 10, 20],
@@ -60,7 +60,7 @@ export const STATIC_SKILLS: Skill[] = [
   },
   {
     id: 'straddle-planche',
-    name: { en: 'Straddle planche', fr: 'Planche straddle' },
+    name: { en: 'Straddle planche', fr: 'Straddle planche' },
     category: 'Static',
     unit: 'seconds',
     tierThresholds: [3, 6, 12, 24],
@@ -74,7 +74,7 @@ export const STATIC_SKILLS: Skill[] = [
   },
   {
     id: 'tuck-planche',
-    name: { en: 'Tuck planche', fr: 'Planche groupée' },
+    name: { en: 'Tuck planche', fr: 'Tuck planche' },
     category: 'Static',
     unit: 'seconds',
     tierThresholds: [5, 15, 25, 45],

@@ -46,7 +46,7 @@ export const STRENGTH_SKILLS: Skill[] = [
   },
   {
     id: 'handstand-push-up',
-    name: { en: 'Handstand push-up', fr: 'Pompes en équilibre' },
+    name: { en: 'Handstand push-up', fr: 'Handstand push-up' },
     category: 'Strength',
     unit: 'reps',
     tierThresholds: [1, 4, 8, 16],

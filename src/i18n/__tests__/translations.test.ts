@@ -30,3 +30,26 @@ test.each([
 ])('%s formats a distance as %s', (locale, expected) => {
   expect(createFormatters(locale, createTranslator(locale).t).formatDistance(1280)).toBe(expected);
 });
+
+function listMessages(table) {
+  return typeof table === 'string' ? [table] : Object.values(table).flatMap(listMessages);
+}
+
+test.each([
+  ['a breaking space beside French punctuation', fr, / [?!:;%»]|« /],
+  ['French punctuation without its space', fr, /[^\s][?!:;]( |$)/],
+  ['a breaking space before a unit', { en, fr }, /(}}|\d) (s|min|h|m|km|kg|lb|XP)( |[.,]|$)/],
+  ['a straight quote', { en, fr }, /['"]/],
+  [
+    'a French synonym of spot, événement, rang or séance',
+    fr,
+    /\b(lieux|rencontre|palier|session)/i,
+  ],
+  [
+    'an English synonym of place, event, contribution or workout',
+    en,
+    /\b(spot|meet-up|submission|sessions)/i,
+  ],
+])('no message has %s', (_description, table, pattern) => {
+  expect(listMessages(table).filter(message => pattern.test(message))).toEqual([]);
+});

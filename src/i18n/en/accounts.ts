@@ -61,7 +61,7 @@ export const accounts = {
     },
     notifications: {
       title: 'Notifications',
-      reason: 'Know when your rest is over, a record is validated or a meet-up is near.',
+      reason: 'Know when your rest is over, a record is validated or an event is about to start.',
       action: 'Turn on notifications',
     },
   },

@@ -29,7 +29,7 @@ export const events = {
     nearby: {
       label: 'Near you',
       emptyTitle: 'No events within {{radius}}',
-      emptyMessage: 'Pick a park and a time, and athletes around you can join.',
+      emptyMessage: 'Pick a place and a time, and athletes around you can join.',
     },
     joined: {
       label: 'Going',
@@ -76,10 +76,10 @@ export const events = {
     title: 'Title',
     titlePlaceholder: 'Sunday muscle-up session',
     place: 'Where',
-    choosePlace: 'Choose a park',
+    choosePlace: 'Choose a place',
     placeRequired: 'Choose where you meet.',
     start: 'When',
-    startHint: 'In the park’s local time.',
+    startHint: 'In the place’s local time.',
     date: 'Date',
     time: 'Time',
     capacity: 'Seats',

@@ -19,7 +19,7 @@ export const feed = {
     sets_one: 'Set',
     sets_other: 'Sets',
     hold: 'Held',
-    duration: 'Time',
+    duration: 'Duration',
   },
   reactions: {
     title: 'Reactions',

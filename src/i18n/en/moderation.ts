@@ -6,7 +6,7 @@ export const moderation = {
   rejectTitle: 'Why is it rejected?',
   decided: 'Decision saved.',
   emptyTitle: 'All caught up',
-  emptyMessage: 'New submissions arrive here, oldest first.',
+  emptyMessage: 'New contributions arrive here, oldest first.',
   showMap: 'See on the map',
   note: 'Athlete’s note',
   photo: 'Submitted photo',

@@ -22,7 +22,7 @@ export const people = {
     followers: 'Followers',
     following: 'Following',
     empty: { followers: 'No followers yet', following: 'Not following anyone yet' },
-    emptyMessage: 'Follow the people you train with. They get a notice and can follow you back.',
+    emptyMessage: 'Follow the people you train with. They are notified and can follow you back.',
   },
   search: {
     title: 'Find athletes',

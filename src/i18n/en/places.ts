@@ -177,7 +177,7 @@ export const places = {
   add: {
     title: 'Add a place',
     submit: 'Submit place',
-    reward: 'A moderator checks every new place. You earn {{xp}} XP once it is approved.',
+    reward: 'A moderator checks every new place. You earn {{xp}}\u00a0XP once it is approved.',
     sent: 'Place submitted. Thank you.',
   },
   form: {
@@ -216,10 +216,10 @@ export const places = {
     openMap: 'Open the map',
   },
   submissions: {
-    title: 'My submissions',
+    title: 'My contributions',
     subjects: { place: 'New place', photo: 'Photo', report: 'Report', correction: 'Correction' },
     reason: 'Reason: {{reason}}',
-    emptyTitle: 'Nothing submitted yet',
+    emptyTitle: 'No contributions yet',
     emptyMessage: 'Your places, photos, reports and corrections show here, with each decision.',
   },
   picker: {

@@ -11,7 +11,7 @@ export const pro = {
     badge: { title: 'The Pro badge', detail: 'Beside your name, everywhere' },
   },
   monthlyRecapDetail: 'Starting with your monthly recap',
-  choosePlan: 'Choose your plan',
+  choosePlan: 'Choose your subscription',
   plans: {
     yearly: { title: 'Yearly', price: '{{price}} a year' },
     monthly: { title: 'Monthly', price: '{{price}} a month' },

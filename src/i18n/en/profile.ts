@@ -1,6 +1,6 @@
 export const profile = {
   eyebrow: 'Your progress',
-  xpToNextLevel: '{{count, number}} XP to level {{level}}',
+  xpToNextLevel: '{{count, number}}\u00a0XP to level {{level}}',
   memberSince: 'Since {{date}}',
   share: 'Share my profile',
   moderation: 'Moderation',

@@ -28,7 +28,7 @@ export const safety = {
     action: 'Block',
     title: 'Block {{name}}?',
     message:
-      'You will no longer see each other’s profile, activity, reviews or events, and follows end both ways. They get no notice. You can unblock them in Settings.',
+      'You will no longer see each other’s profile, activity, reviews or events, and follows end both ways. They are not notified. You can unblock them in Settings.',
     done: '{{name}} is blocked.',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',

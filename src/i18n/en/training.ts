@@ -79,7 +79,6 @@ export const training = {
     following: 'Following',
     follow: 'Follow this plan',
     unfollow: 'Stop following',
-    upNext: 'Up next',
     start: 'Start',
     startDay: 'Start {{name}}',
     findPark: 'Find a park',

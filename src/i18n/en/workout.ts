@@ -69,8 +69,6 @@ export const workout = {
   },
   rest: {
     title: 'Rest',
-    permissionMessage: 'Allow notifications to hear the end of your rest when the phone is locked.',
-    permissionAction: 'Allow notifications',
   },
   permissions: {
     notifications: 'Allow notifications to hear the end of your rest when the phone is locked.',
@@ -83,7 +81,7 @@ export const workout = {
     leadIn: 'Get into position',
     holding: 'Hold',
     reached: 'Target reached',
-    target: 'Target: {{count}} s',
+    target: 'Target: {{count}}\u00a0s',
     stop: 'Stop and log',
   },
   notification: {
@@ -107,7 +105,7 @@ export const workout = {
     duration: 'Duration',
     loadVolume: 'Load volume',
     bests: 'Personal bests',
-    earned: '+{{count}} XP',
+    earned: '+{{count}}\u00a0XP',
   },
   circuit: {
     title: 'Circuit',

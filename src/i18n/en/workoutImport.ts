@@ -11,7 +11,7 @@ export const workoutImport = {
   },
   pickFile: 'Choose a CSV file',
   pickOtherFile: 'Choose another file',
-  fileTooLarge: 'This file is over {{count}} MB. Split it and import each part.',
+  fileTooLarge: 'This file is over {{count}}\u00a0MB. Split it and import each part.',
   fileUnreadable: 'This file cannot be opened. Save it to your phone as “CSV UTF-8” and try again.',
   fileIssueTitle: 'This file cannot be read',
   fileIssues: {
@@ -33,7 +33,7 @@ export const workoutImport = {
     monthFirstExample: '03/04 is 4 March',
   },
   unit: {
-    title: 'Which unit are the weights in?',
+    title: 'Which unit are the loads in?',
     hint: 'The file does not say.',
     kg: 'Kilograms',
     lb: 'Pounds',
@@ -57,7 +57,7 @@ export const workoutImport = {
     invalidDate: 'The date is missing or unreadable.',
     invalidNumber: 'This is not a number.',
     ambiguousNumber: 'This could be a decimal or thousands. Remove the separator.',
-    unknownUnit: 'This weight unit is neither kg nor lb.',
+    unknownUnit: 'This unit is neither kg nor lb.',
     missingExercise: 'The exercise name is missing.',
     missingValue: 'There are no reps and no seconds. Notes are not imported.',
     distanceOnly: 'Traction does not log distances.',

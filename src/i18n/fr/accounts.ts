@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const accounts: Translation<typeof english> = {
   signIn: {
     title: 'La rue, c’est\u00a0ta\u00a0salle.',
-    subtitle: 'Trouve les barres près de toi, note chaque série et fais classer tes figures.',
+    subtitle: 'Trouve les barres près de toi, note chaque série et grimpe au classement.',
     apple: 'Continuer avec Apple',
     google: 'Continuer avec Google',
     email: 'Par e-mail',
@@ -29,7 +29,7 @@ export const accounts: Translation<typeof english> = {
       message: 'Ton niveau sert à choisir ton premier programme.',
     },
     goals: { title: 'Tu vises quoi\u00a0?', message: 'Choisis-en autant que tu veux.' },
-    preferences: { title: 'À ton goût', message: 'Tu pourras tout changer dans les Réglages.' },
+    preferences: { title: 'À ton goût', message: 'Tu pourras tout changer dans les réglages.' },
     permissions: {
       title: 'Pour finir',
       message: 'Les deux sont facultatifs\u00a0: Traction marche aussi sans.',
@@ -45,7 +45,7 @@ export const accounts: Translation<typeof english> = {
     levels: {
       beginner: 'Je vise mes premières tractions',
       intermediate: 'Je passe 8 tractions et 12 dips',
-      advanced: 'J’ai le muscle-up, je vise les leviers',
+      advanced: 'J’ai le muscle-up, je vise le front lever',
     },
     goalHints: {
       strength: 'Des variantes plus dures, plus de lest',
@@ -65,7 +65,7 @@ export const accounts: Translation<typeof english> = {
     },
     notifications: {
       title: 'Notifications',
-      reason: 'Pour la fin du repos, un record validé ou une rencontre qui approche.',
+      reason: 'Pour la fin du repos, un record validé ou un événement qui approche.',
       action: 'Activer les notifications',
     },
   },

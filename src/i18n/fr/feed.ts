@@ -26,7 +26,7 @@ export const feed: Translation<typeof english> = {
     reps_other: 'Reps',
     sets_one: 'Série',
     sets_other: 'Séries',
-    hold: 'Tenue',
+    hold: 'Maintien',
     duration: 'Durée',
   },
   reactions: {
@@ -35,11 +35,11 @@ export const feed: Translation<typeof english> = {
     chip: '{{name}}, {{count, number}}',
     showAthletes: 'Voir qui a réagi',
     emptyTitle: 'Pas encore de réaction',
-    emptyMessage: 'Reviens à la carte pour lancer le mouvement.',
+    emptyMessage: 'Reviens au fil pour envoyer la première.',
   },
   empty: {
     friends: {
-      title: 'C’est mieux en équipe',
+      title: 'C’est mieux à plusieurs',
       message: 'Suis des athlètes pour voir leurs séances et leurs records ici.',
     },
     community: {

@@ -27,7 +27,7 @@ export const moderation: Translation<typeof english> = {
     places: {
       duplicate: 'Déjà sur la carte',
       private: 'Fermé au public',
-      unsuitable: 'Pas un lieu d’entraînement',
+      unsuitable: 'On ne peut pas s’y entraîner',
       unverifiable: 'Impossible à vérifier',
     },
     corrections: {

@@ -9,7 +9,7 @@ export const places: Translation<typeof english> = {
   trainHere: 'M’entraîner ici',
   trainHereHint: 'Une séance adaptée à l’équipement',
   equipment: 'Équipement',
-  amenities: 'Sur place',
+  amenities: 'Services',
   noAmenities: 'Aucun service indiqué pour l’instant.',
   amenityNotListed: '{{name}}\u00a0: non indiqué',
   openMapLink: 'Ouvrir son lien de carte',
@@ -57,13 +57,13 @@ export const places: Translation<typeof english> = {
       denied: {
         title: 'Localisation désactivée',
         message:
-          'Le check-in a besoin de ta position pour confirmer que tu es sur place. Nous ne la conservons pas.',
+          'Le check-in a besoin de ta position pour confirmer que tu es sur place. Elle n’est pas conservée.',
       },
-      noFix: { title: 'Position introuvable', message: 'Mets-toi à découvert et réessaie.' },
+      noFix: { title: 'Position introuvable', message: 'Éloigne-toi des bâtiments et réessaie.' },
       unreliableFix: {
         title: 'Ta position n’est pas assez précise',
         message:
-          'Active la localisation précise, attends quelques secondes à découvert, puis réessaie.',
+          'Active la localisation précise, attends quelques secondes en extérieur, puis réessaie.',
       },
       unexpected: {
         title: 'Check-in non enregistré',
@@ -185,7 +185,8 @@ export const places: Translation<typeof english> = {
   add: {
     title: 'Ajouter un spot',
     submit: 'Proposer le spot',
-    reward: 'Un modérateur vérifie chaque nouveau spot. Tu gagnes {{xp}} XP dès qu’il est validé.',
+    reward:
+      'Un modérateur vérifie chaque nouveau spot. Tu gagnes {{xp}}\u00a0XP dès qu’il est validé.',
     sent: 'Spot proposé. Merci.',
   },
   form: {
@@ -200,7 +201,7 @@ export const places: Translation<typeof english> = {
     positionUnavailable: 'Ta position n’est pas disponible. Touche plutôt la carte.',
     mapLink: 'Lien de carte (facultatif)',
     mapLinkHints: {
-      empty: 'Colle un lien de ton appli de cartes pour placer le repère.',
+      empty: 'Colle un lien de ton app de cartes pour placer le repère.',
       located: 'Position trouvée dans le lien. Vérifie le repère ci-dessous.',
       unlocated:
         'Ce lien ne contient pas de position. On le garde\u00a0: place le repère toi-même.',

@@ -3,15 +3,15 @@ import type { Translation } from '../translation';
 
 export const pro: Translation<typeof english> = {
   title: 'Traction Pro',
-  summary: 'Filtres avancés, courbes et avant-premières',
+  summary: 'Filtres avancés, stats et avant-premières',
   activeUntil: 'Actif jusqu’au {{date}}',
   headline: 'Tire le max de chaque séance',
   activeHeadline: 'Tu es Pro',
   benefits: {
     filters: { title: 'Filtres avancés', detail: 'Note minimale, spots vérifiés, avec photos' },
     trends: {
-      title: 'Tes courbes par exercice',
-      detail: 'Vois grimper tes reps, tes tenues et ton lest',
+      title: 'Ton évolution par exercice',
+      detail: 'Vois grimper tes reps, tes maintiens et ton lest',
     },
     earlyAccess: { title: 'Avant-premières', detail: 'Teste les nouveautés avant tout le monde' },
     badge: { title: 'Le badge Pro', detail: 'Partout à côté de ton nom' },

@@ -8,7 +8,7 @@ export const profile: Translation<typeof english> = {
   share: 'Partager mon profil',
   moderation: 'Modération',
   waiting: '{{count, number}} en attente',
-  favorites: 'Lieux favoris',
+  favorites: 'Spots favoris',
   submissions: 'Mes contributions',
   badges: {
     title: 'Badges',

@@ -45,7 +45,7 @@ export const safety: Translation<typeof english> = {
     message: 'Ce choix couvre tes check-ins et le parc de tes séances, même passés.',
     exceptions: 'Le parc indiqué sur un record et les événements que tu rejoins restent visibles.',
     private: { title: 'Moi uniquement', subtitle: 'Personne d’autre ne les voit.' },
-    mutual: { title: 'Suivis mutuels', subtitle: 'Les athlètes que tu suis et qui te suivent.' },
+    mutual: { title: 'Abonnés mutuels', subtitle: 'Les athlètes que tu suis et qui te suivent.' },
     followers: { title: 'Tous mes abonnés', subtitle: 'Tout athlète peut te suivre.' },
   },
   queue: {

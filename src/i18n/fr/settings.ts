@@ -6,9 +6,9 @@ export const settings: Translation<typeof english> = {
   language: 'Langue',
   theme: 'Thème',
   themes: { system: 'Système', dark: 'Sombre', light: 'Clair' },
-  accent: 'Couleur d’action',
+  accent: 'Couleur principale',
   accents: { green: 'Vert', blue: 'Bleu', orange: 'Orange', violet: 'Violet' },
-  weightUnit: 'Charges',
+  weightUnit: 'Unité du lest',
   weightUnits: { kg: 'Kilos', lb: 'Livres' },
   notifications: 'Notifications',
   safety: 'Vie privée et sécurité',
@@ -55,7 +55,7 @@ export const settings: Translation<typeof english> = {
     row: 'Supprimer le compte',
     title: 'Supprimer ton compte\u00a0?',
     message:
-      'Cela ne résilie pas Traction Pro\u00a0: résilie-le d’abord dans l’App Store ou sur Google Play.\n\nTon profil, tes séances, records, photos, vidéos et check-ins sont effacés définitivement. Tes avis, lieux et votes restent, sans ton nom.',
+      'Cela ne résilie pas Traction Pro\u00a0: résilie-le d’abord dans l’App Store ou sur Google Play.\n\nTon profil, tes séances, records, photos, vidéos et check-ins sont effacés définitivement. Tes avis, spots et votes restent, sans ton nom.',
     confirm: 'Supprimer définitivement',
   },
   signOut: {

@@ -2,7 +2,7 @@ import type { training as english } from '../en/training';
 import type { Translation } from '../translation';
 
 export const training: Translation<typeof english> = {
-  noEquipment: 'Sans matériel',
+  noEquipment: 'Sans équipement',
   exerciseCount_one: '{{count, number}} exercice',
   exerciseCount_other: '{{count, number}} exercices',
   addExercise: 'Ajouter un exercice',
@@ -22,7 +22,7 @@ export const training: Translation<typeof english> = {
     trunk: 'Abdos',
     compression: 'L-sit',
     hang: 'Suspension',
-    lever: 'Levier',
+    lever: 'Front et back lever',
     planche: 'Planche',
     handstand: 'Handstand',
     flag: 'Drapeau',
@@ -49,7 +49,7 @@ export const training: Translation<typeof english> = {
     savedLoad: 'Lest enregistré',
     lastTime: 'La dernière fois',
     results: 'Tes résultats',
-    noResults: 'Valide une série et ton record s’affiche ici.',
+    noResults: 'Valide une série et ton record perso s’affiche ici.',
     trend: 'Évolution',
     trendHint: 'Tes progrès, séance après séance',
     ladder: 'Progression\u00a0: {{name}}',
@@ -65,11 +65,11 @@ export const training: Translation<typeof english> = {
     name: 'Nom',
     category: 'Catégorie',
     unit: 'Se mesure en',
-    equipment: 'Matériel nécessaire',
+    equipment: 'Équipement nécessaire',
     notes: 'Consignes (facultatif)',
     notesHint: 'Une par ligne.',
     movement: 'Mouvement le plus proche (facultatif)',
-    movementHint: 'Sert à le remplacer quand un parc n’a pas le matériel.',
+    movementHint: 'Sert à le remplacer quand un parc n’a pas l’équipement.',
   },
   plans: {
     title: 'Programmes',
@@ -83,7 +83,6 @@ export const training: Translation<typeof english> = {
     following: 'Suivi',
     follow: 'Suivre ce programme',
     unfollow: 'Ne plus suivre',
-    upNext: 'À suivre',
     start: 'Démarrer',
     startDay: 'Démarrer {{name}}',
     findPark: 'Trouver un parc',

@@ -62,7 +62,7 @@ export const workout: Translation<typeof english> = {
     assistIn: 'Aide {{unit}}',
     added: 'Lest',
     assisted: 'Assistance',
-    weightUnits: { kg: 'Kilogrammes', lb: 'Livres' },
+    weightUnits: { kg: 'Kilos', lb: 'Livres' },
     decrease: '{{label}}\u00a0: moins',
     increase: '{{label}}\u00a0: plus',
     erase: 'Effacer',
@@ -72,9 +72,6 @@ export const workout: Translation<typeof english> = {
   },
   rest: {
     title: 'Repos',
-    permissionMessage:
-      'Autorise les notifications pour entendre la fin du repos, téléphone verrouillé.',
-    permissionAction: 'Autoriser',
   },
   permissions: {
     notifications:
@@ -88,7 +85,7 @@ export const workout: Translation<typeof english> = {
     leadIn: 'Mets-toi en place',
     holding: 'Tiens',
     reached: 'Objectif atteint',
-    target: 'Objectif\u00a0: {{count}} s',
+    target: 'Objectif\u00a0: {{count}}\u00a0s',
     stop: 'Arrêter et valider',
   },
   notification: {
@@ -113,7 +110,7 @@ export const workout: Translation<typeof english> = {
     duration: 'Durée',
     loadVolume: 'Volume lesté',
     bests: 'Records perso',
-    earned: '+{{count}} XP',
+    earned: '+{{count}}\u00a0XP',
   },
   circuit: {
     title: 'Circuit',
@@ -138,10 +135,10 @@ export const workout: Translation<typeof english> = {
   },
   trainHere: {
     title: 'M’entraîner ici',
-    equipment: 'Matériel utilisable aujourd’hui',
+    equipment: 'Équipement utilisable aujourd’hui',
     asPlanned: 'Comme prévu',
     unknownEquipment:
-      'Le matériel de ce spot n’est pas encore sur ton téléphone. Coche ce que tu vois.',
+      'L’équipement de ce spot n’est pas encore sur ton téléphone. Coche ce que tu vois.',
     swapCount_one: '{{count}} exercice adapté',
     swapCount_other: '{{count}} exercices adaptés',
     missing: {

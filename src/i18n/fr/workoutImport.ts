@@ -14,7 +14,7 @@ export const workoutImport: Translation<typeof english> = {
   },
   pickFile: 'Choisir un fichier CSV',
   pickOtherFile: 'Choisir un autre fichier',
-  fileTooLarge: 'Ce fichier dépasse {{count}} Mo. Découpe-le et importe chaque partie.',
+  fileTooLarge: 'Ce fichier dépasse {{count}}\u00a0Mo. Découpe-le et importe chaque partie.',
   fileUnreadable:
     'Impossible d’ouvrir ce fichier. Enregistre-le sur ton téléphone en «\u00a0CSV UTF-8\u00a0» et réessaie.',
   fileIssueTitle: 'Ce fichier est illisible',
@@ -37,7 +37,7 @@ export const workoutImport: Translation<typeof english> = {
     monthFirstExample: '03/04 est le 4 mars',
   },
   unit: {
-    title: 'En quelle unité sont les charges\u00a0?',
+    title: 'En quelle unité est le lest\u00a0?',
     hint: 'Le fichier ne le précise pas.',
     kg: 'Kilos',
     lb: 'Livres',

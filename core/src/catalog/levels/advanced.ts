@@ -52,7 +52,7 @@ export const ADVANCED_PLANS = [
   }),
   definePlan({
     id: 'levers-and-planche',
-    name: { en: 'Levers and planche', fr: 'Leviers et planche' },
+    name: { en: 'Levers and planche', fr: 'Front lever et planche' },
     description: {
       en: 'Straight-arm holds while you are fresh, then the strength that supports them.',
       fr: 'Les statiques bras tendus en début de séance, puis la force qui les soutient.',

@@ -91,14 +91,14 @@ export const BEGINNER_PLANS = [
     name: { en: 'Get moving', fr: 'Remise en route' },
     description: {
       en: 'Short rests and no equipment, to build your wind and the habit.',
-      fr: 'Des repos courts et aucun matériel, pour gagner du souffle et prendre le rythme.',
+      fr: 'Des repos courts et aucun équipement, pour gagner du souffle et prendre le rythme.',
     },
     level: 'beginner',
     goals: ['endurance', 'weight'],
     daysPerWeek: 3,
     days: [
       {
-        name: { en: 'Full body', fr: 'Corps entier' },
+        name: { en: 'Full body', fr: 'Full body' },
         items: [
           { exerciseId: 'jumping-jack', sets: 3, reps: 25, restSec: 30 },
           { exerciseId: 'squat', sets: 3, reps: 12, restSec: 45, isLinkedToNext: true },

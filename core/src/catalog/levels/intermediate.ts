@@ -144,7 +144,7 @@ export const INTERMEDIATE_PLANS = [
     daysPerWeek: 4,
     days: [
       {
-        name: { en: 'Full body', fr: 'Corps entier' },
+        name: { en: 'Full body', fr: 'Full body' },
         items: [
           { exerciseId: 'burpee', sets: 4, reps: 10, restSec: 60 },
           { exerciseId: 'row', sets: 4, reps: 10, restSec: 45, isLinkedToNext: true },

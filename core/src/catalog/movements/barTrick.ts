@@ -46,7 +46,7 @@ export const BAR_TRICK_EXERCISES = defineExercises(
     },
     {
       id: 'pullover',
-      name: { en: 'Pullover', fr: 'Renversement' },
+      name: { en: 'Pullover', fr: 'Pullover' },
       difficulty: 5,
       cues: {
         en: ['Pull as you lift your legs', 'Bring your hips to the bar and roll over'],

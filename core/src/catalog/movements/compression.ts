@@ -25,7 +25,7 @@ export const COMPRESSION_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-l-sit',
-      name: { en: 'Tuck L-sit', fr: 'L-sit groupé' },
+      name: { en: 'Tuck L-sit', fr: 'Tuck L-sit' },
       difficulty: 3,
       equipment: ['parallettes'],
       cues: {

@@ -37,7 +37,7 @@ export const FLAG_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-human-flag',
-      name: { en: 'Tuck human flag', fr: 'Drapeau groupé' },
+      name: { en: 'Tuck human flag', fr: 'Drapeau tuck' },
       difficulty: 7,
       cues: {
         en: ['Lock the bottom elbow', 'Lower from vertical with your knees tucked'],
@@ -46,7 +46,7 @@ export const FLAG_EXERCISES = defineExercises(
     },
     {
       id: 'straddle-human-flag',
-      name: { en: 'Straddle human flag', fr: 'Drapeau écarté' },
+      name: { en: 'Straddle human flag', fr: 'Drapeau straddle' },
       difficulty: 8,
       cues: {
         en: ['Spread your legs wide', 'Keep your hips stacked'],

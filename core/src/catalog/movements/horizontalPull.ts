@@ -101,7 +101,7 @@ export const HORIZONTAL_PULL_EXERCISES = defineExercises(
     },
     {
       id: 'archer-row',
-      name: { en: 'Archer row', fr: 'Australienne archer' },
+      name: { en: 'Archer row', fr: 'Traction australienne archer' },
       difficulty: 5,
       cues: {
         en: ['Pull to one side with the other arm straight', 'Keep your hips square'],
@@ -110,7 +110,7 @@ export const HORIZONTAL_PULL_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-front-lever-row',
-      name: { en: 'Tuck front lever row', fr: 'Traction en front lever groupé' },
+      name: { en: 'Tuck front lever row', fr: 'Traction en tuck front lever' },
       difficulty: 7,
       cues: {
         en: ['Keep your hips level with your shoulders', 'Pull the bar towards your waist'],

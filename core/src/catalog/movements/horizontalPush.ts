@@ -124,7 +124,7 @@ export const HORIZONTAL_PUSH_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-planche-push-up',
-      name: { en: 'Tuck planche push-up', fr: 'Pompes en planche groupée' },
+      name: { en: 'Tuck planche push-up', fr: 'Pompes en tuck planche' },
       difficulty: 8,
       equipment: ['parallettes'],
       cues: {

@@ -24,7 +24,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-front-lever',
-      name: { en: 'Tuck front lever', fr: 'Front lever groupé' },
+      name: { en: 'Tuck front lever', fr: 'Tuck front lever' },
       difficulty: 5,
       cues: {
         en: ['Press the bar down with straight arms', 'Hold your hips at shoulder height'],
@@ -33,7 +33,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'ring-tuck-front-lever',
-      name: { en: 'Ring tuck front lever', fr: 'Front lever groupé aux anneaux' },
+      name: { en: 'Ring tuck front lever', fr: 'Tuck front lever aux anneaux' },
       difficulty: 5,
       equipment: ['rings'],
       cues: {
@@ -43,7 +43,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-back-lever',
-      name: { en: 'Tuck back lever', fr: 'Back lever groupé' },
+      name: { en: 'Tuck back lever', fr: 'Tuck back lever' },
       difficulty: 5,
       cues: {
         en: ['Lock your elbows', 'Lower until your back is level'],
@@ -52,7 +52,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'advanced-tuck-front-lever',
-      name: { en: 'Advanced tuck front lever', fr: 'Front lever groupé avancé' },
+      name: { en: 'Advanced tuck front lever', fr: 'Advanced tuck front lever' },
       difficulty: 6,
       cues: {
         en: ['Flatten your back', 'Open your hips to 90 degrees'],
@@ -61,7 +61,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'straddle-back-lever',
-      name: { en: 'Straddle back lever', fr: 'Back lever écarté' },
+      name: { en: 'Straddle back lever', fr: 'Straddle back lever' },
       difficulty: 6,
       cues: {
         en: ['Spread your legs wide', 'Squeeze your glutes'],
@@ -88,7 +88,7 @@ export const LEVER_EXERCISES = defineExercises(
     },
     {
       id: 'straddle-front-lever',
-      name: { en: 'Straddle front lever', fr: 'Front lever écarté' },
+      name: { en: 'Straddle front lever', fr: 'Straddle front lever' },
       difficulty: 8,
       cues: {
         en: ['Open your hips fully', 'Spread your legs to shorten the lever'],

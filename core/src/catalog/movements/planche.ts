@@ -37,7 +37,7 @@ export const PLANCHE_EXERCISES = defineExercises(
     },
     {
       id: 'tuck-planche',
-      name: { en: 'Tuck planche', fr: 'Planche groupée' },
+      name: { en: 'Tuck planche', fr: 'Tuck planche' },
       difficulty: 6,
       cues: {
         en: ['Keep your arms straight', 'Lift your hips to shoulder height'],
@@ -46,7 +46,7 @@ export const PLANCHE_EXERCISES = defineExercises(
     },
     {
       id: 'advanced-tuck-planche',
-      name: { en: 'Advanced tuck planche', fr: 'Planche groupée avancée' },
+      name: { en: 'Advanced tuck planche', fr: 'Advanced tuck planche' },
       difficulty: 7,
       cues: {
         en: ['Flatten your back', 'Move your knees away from your chest'],
@@ -55,7 +55,7 @@ export const PLANCHE_EXERCISES = defineExercises(
     },
     {
       id: 'straddle-planche',
-      name: { en: 'Straddle planche', fr: 'Planche écartée' },
+      name: { en: 'Straddle planche', fr: 'Straddle planche' },
       difficulty: 9,
       cues: {
         en: ['Spread your legs wide', 'Keep pushing the ground away'],

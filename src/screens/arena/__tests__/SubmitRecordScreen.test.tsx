@@ -19,7 +19,7 @@ async function renderFormWithVideo(videoFields = {}) {
   return { ...device, video };
 }
 
-const getSendButton = () => screen.getByRole('button', { name: 'Send for review' });
+const getSendButton = () => screen.getByRole('button', { name: 'Send for validation' });
 
 test('refuses a video above the size limit', async () => {
   await renderFormWithVideo({ sizeBytes: MAX_VIDEO_BYTES + 1 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSessionDay } from '@traction/core/history/calendar';
 import { pressButton, renderHistoryScreen } from './renderHistoryScreen';
 
-const UNIT_QUESTION = 'Which unit are the weights in?';
+const UNIT_QUESTION = 'Which unit are the loads in?';
 
 async function pickCsv(text, sizeBytes = text.length) {
   const { services, server } = await renderHistoryScreen('ImportWorkouts');
