@@ -2,7 +2,12 @@ import { readLastEmailCode } from '../support/emailCodes';
 import { defineScreenshotTour } from '../support/screenshots';
 
 defineScreenshotTour('welcome', async ({ server, openPhone, capture, t }) => {
-  const phone = await openPhone();
+  // A fresh install is always dark. Signing out keeps the theme of the variant.
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openLink('settings');
+  await phone.tapButton(t('settings.signOut.device'));
+  await capture(phone, 'sign-out');
+  await phone.tapButton(t('settings.signOut.device'));
   await phone.getButton(t('accounts.signIn.email')).waitFor();
   await capture(phone, 'sign-in');
 

@@ -32,3 +32,16 @@ defineScreenshotTour('profile', async ({ server, world, openPhone, capture, t, l
     await capture(phone, `story-${kind}`);
   }
 });
+
+defineScreenshotTour('new-profile', async ({ server, openPhone, capture, t }) => {
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openTab(t('common.tabs.profile'));
+  const noRecordsTitle = phone.getText(t('arena.records.emptyTitle'));
+  await noRecordsTitle.waitFor();
+  await capture(phone, 'top');
+
+  await phone.setOffline(true);
+  await capture(phone, 'offline');
+  await phone.getText(t('profile.badges.title')).scrollIntoViewIfNeeded();
+  await capture(phone, 'no-records');
+});

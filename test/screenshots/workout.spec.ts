@@ -175,3 +175,17 @@ defineScreenshotTour('start', async tour => {
   await phone.getText(t('workout.trainHere.missing.rings')).scrollIntoViewIfNeeded();
   await captureScreen('train-here-swap');
 });
+
+defineScreenshotTour('train-here', async ({ server, openPhone, capture, t }) => {
+  const place = await server.insertPlace({ equipment: ['bars'] });
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openLink(`places/${place.id}`);
+  await phone.getButton(t('places.votes.action')).waitFor();
+
+  await server.db.deleteFrom('places').where('id', '=', place.id).execute();
+  // Makes the cached place stale, so that opening the screen requests it again.
+  await phone.page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await phone.tapButton(new RegExp(`^${t('places.trainHere')}`));
+  await phone.getButton(t('common.retry')).last().waitFor();
+  await capture(phone, 'error');
+});

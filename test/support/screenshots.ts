@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
-import { seedDemoData } from '../../dev/demo/seedDemoData';
-import { expect, test } from './journey';
+import { test } from '../screenshots/demoSnapshot';
+import { expect } from './journey';
 import { applyLargeText } from './largeText';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../out/screenshots', import.meta.url));
@@ -35,9 +35,8 @@ async function findSeriousViolations(page) {
  */
 export function defineScreenshotTour(area, tour) {
   for (const [variantName, { locale, theme, viewport, hasLargeText }] of Object.entries(VARIANTS)) {
-    test(`${area} ${variantName}`, async ({ server, openPhone }) => {
+    test(`${area} ${variantName}`, async ({ server, world, openPhone }) => {
       const { createTranslator } = await import('../../src/i18n');
-      const world = await seedDemoData(server);
 
       async function openVariantPhone(options = {}) {
         if (options.athlete) await server.updateUser(options.athlete.id, { locale, theme });
