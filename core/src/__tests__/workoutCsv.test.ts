@@ -104,6 +104,7 @@ describe('dialects', () => {
   test.each([
     ['a spreadsheet date', 'a,b,c,d,e,f,g,h,i,j,k,RPE', '25/03/2026 18:05,A,1h,Dip,1,10,5,0,0,,,'],
     ['no notes', 'a,b,c,d,e,f,g,h,i,RPE', '2026-03-25,A,1h,Dip,1,10,5,0,0,'],
+    ['lowercase headers', 'a,b,c,d,e,f,g,h,i,rpe', '2026-03-25,A,1h,Dip,1,10,5,0,0,'],
     ['no duration', 'a,b,c,d,e,f,g,h,i,j,RPE', '2026-03-25,A,Dip,1,10,5,0,0,,,'],
     ['unit columns', 'a,b,c,d,e,f,g,RPE,h,i,j,k,l,m', '2026-03-25,A,Dip,1,10,kg,5,,,,,,,1h'],
     ['workout numbers', 'a,b,c,d,e,f,g,h,RPE,i,j,k,l', '1,2026-03-25,A,3600,Dip,1,10,5,,,,,'],

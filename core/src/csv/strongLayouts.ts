@@ -43,7 +43,7 @@ export function findStrongLayout(
   namedLayout: ColumnLayout,
   firstRowCells: string[],
 ): ColumnLayout | null {
-  const rpeIndex = headerCells.indexOf('RPE');
+  const rpeIndex = headerCells.findIndex(cell => cell.toUpperCase() === 'RPE');
   const order = COLUMN_ORDERS.find(columns => columns[rpeIndex] === 'RPE');
   if (!order) return null;
   const indexes = toColumnIndexes(order);

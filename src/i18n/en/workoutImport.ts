@@ -17,7 +17,8 @@ export const workoutImport = {
   fileIssues: {
     unknownFormat:
       'Line {{line}}: these are not the column names of a Strong, Hevy or Traction export.',
-    missingDateColumn: 'Line {{line}}: the date column is missing. Export the file again.',
+    missingDateColumn:
+      'Line {{line}}: no date column was found. Export the file again, in English or French.',
     missingExerciseColumn:
       'Line {{line}}: the exercise name column is missing. Export the file again.',
     missingRepsColumn: 'Line {{line}}: the reps column is missing. Export the file again.',

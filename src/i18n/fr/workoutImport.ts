@@ -21,7 +21,8 @@ export const workoutImport: Translation<typeof english> = {
   fileIssues: {
     unknownFormat:
       'Ligne {{line}}\u00a0: ce ne sont pas les colonnes d’un export Strong, Hevy ou Traction.',
-    missingDateColumn: 'Ligne {{line}}\u00a0: il manque la colonne de la date. Refais l’export.',
+    missingDateColumn:
+      'Ligne {{line}}\u00a0: aucune colonne de date trouvée. Réexporte le fichier, en français ou en anglais.',
     missingExerciseColumn:
       'Ligne {{line}}\u00a0: il manque la colonne du nom de l’exercice. Refais l’export.',
     missingRepsColumn: 'Ligne {{line}}\u00a0: il manque la colonne des reps. Refais l’export.',
