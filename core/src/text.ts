@@ -28,3 +28,10 @@ export function countCharacters(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
 }
+
+/** A text input that cuts an emoji in half leaves one, which PostgreSQL refuses inside JSON. */
+export function replaceLoneSurrogates(text: string): string {
+  return Array.from(text, character =>
+    /^[\ud800-\udfff]$/.test(character) ? '\ufffd' : character,
+  ).join('');
+}

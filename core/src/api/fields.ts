@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countCharacters } from '../text';
+import { countCharacters, replaceLoneSurrogates } from '../text';
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -28,6 +28,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
   return z
     .string()
     .trim()
+    .overwrite(replaceLoneSurrogates)
     .superRefine((text, context) => {
       const length = countCharacters(text);
       if (length < minLength) {

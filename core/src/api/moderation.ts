@@ -9,7 +9,7 @@ export const MAX_REASON_LENGTH = 500;
 /** The fields that every `POST /moderation/:queue/:id` body starts from. */
 export const decisionSchema = z.object({
   decision: z.enum(['approve', 'reject']),
-  reason: createTextSchema(0, MAX_REASON_LENGTH).optional(),
+  reason: createTextSchema(0, MAX_REASON_LENGTH).nullish(),
 });
 export type Decision = z.output<typeof decisionSchema>;
 

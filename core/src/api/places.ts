@@ -20,6 +20,7 @@ import { defineRoute } from './route';
 export const DUPLICATE_RADIUS_METERS = 30;
 
 export const placeNameSchema = createTextSchema(1, 120);
+export const placeAddressSchema = createTextSchema(0, 200).default('');
 export const amenitiesInputSchema = z.partialRecord(z.enum(AMENITIES), z.boolean());
 
 /** Pasted text, reduced to the URL in it. Empty text means no link. */
@@ -29,16 +30,16 @@ export const mapLinkSchema = createTextSchema(0, MAX_MAP_LINK_LENGTH)
 
 export const placeInputSchema = z.object({
   /** Made on the phone, so that a retry creates no second place. */
-  id: idSchema.optional(),
+  id: idSchema.nullish(),
   type: z.enum(PLACE_TYPES),
   name: placeNameSchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
-  address: createTextSchema(0, 200).default(''),
+  address: placeAddressSchema.nullish(),
   country: z
     .string()
     .regex(/^([A-Z]{2})?$/)
-    .default(''),
+    .nullish(),
   equipment: z.array(z.enum(EQUIPMENT)).max(EQUIPMENT.length).default([]),
   amenities: amenitiesInputSchema.default({}),
   mapLink: mapLinkSchema.nullish(),

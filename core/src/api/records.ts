@@ -35,8 +35,9 @@ export const recordSchema = z.object({
   rejectReason: z.string().nullable(),
   loweringReason: z.string().nullable(),
   videoStatus: z.enum(['processing', 'ready', 'failed', 'deleted']),
-  /** The three URLs are null unless `videoStatus` is `ready`. */
+  /** Answers 404 until `videoStatus` is `ready`. Null once the video is deleted. */
   videoUrl: z.string().nullable(),
+  /** The two images are null unless `videoStatus` is `ready`. */
   posterUrl: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
   createdAt: timeSchema,

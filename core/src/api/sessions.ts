@@ -58,7 +58,7 @@ const setInputSchema = z.object({
   reps: z.number().meta({ minimum: 1, maximum: MAX_REPS }).nullish(),
   holdSec: z.number().meta({ minimum: 1, maximum: MAX_HOLD_SEC }).nullish(),
   loadKg: z.number().meta({ minimum: MIN_LOAD_KG, maximum: MAX_LOAD_KG }).nullish(),
-  restSec: z.number().meta({ minimum: 0, maximum: MAX_REST_SEC }).default(0),
+  restSec: z.number().meta({ minimum: 0, maximum: MAX_REST_SEC }).nullish(),
 });
 
 const sessionInputSchema = z.object({
@@ -68,8 +68,9 @@ const sessionInputSchema = z.object({
   importId: idSchema.nullish(),
   title: sessionTitleSchema.nullish(),
   startedAt: timeInputSchema,
+  /** Defaults to `startedAt`. */
   endedAt: timeInputSchema.nullish(),
-  utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN).default(0),
+  utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN).nullish(),
   state: sessionSchema.shape.state.default('finished'),
   updatedAt: timeInputSchema.nullish(),
   sets: z.array(setInputSchema).meta({ minItems: 1, maxItems: MAX_SETS_PER_SESSION }),

@@ -51,7 +51,10 @@ const boardQuerySchema = pageQuerySchema.extend({
 export type BoardQuery = z.output<typeof boardQuerySchema>;
 export type BoardScope = BoardQuery['scope'];
 
-const skillBoardQuerySchema = boardQuerySchema.extend({ placeId: idSchema.optional() });
+const skillBoardQuerySchema = boardQuerySchema.extend({
+  /** An empty value means no place. */
+  placeId: idSchema.or(z.literal('')).optional(),
+});
 export type SkillBoardQuery = z.output<typeof skillBoardQuerySchema>;
 
 const placeLeaderSchema = boardEntrySchema.extend({ skillId: z.string(), athleteCount: z.int() });

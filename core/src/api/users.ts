@@ -59,7 +59,8 @@ export const userUpdateSchema = z
     level: z.enum(LEVELS),
     goals: z.array(z.enum(GOALS)).max(GOALS.length),
     whereabouts: z.enum(WHEREABOUTS_AUDIENCES),
-    isOnboarded: z.literal(true),
+    /** Onboarding cannot be undone, so `false` changes nothing. */
+    isOnboarded: z.boolean(),
   })
   .partial();
 export type UserUpdate = z.output<typeof userUpdateSchema>;

@@ -45,9 +45,8 @@ export function findSessionRefusal({ sets, startedAt, endedAt }: Session): Refus
 
 /** Fills in the defaults of a request body. Throws a RefusalError when it breaks a limit. */
 export function parseSessionInput(id: string, input: SessionInput): Session {
-  if (input.state !== 'finished' || !input.endedAt) {
-    throw new RefusalError(sessionRefusals.notFinished);
-  }
+  if (input.state !== 'finished') throw new RefusalError(sessionRefusals.notFinished);
+  const endedAt = input.endedAt ?? input.startedAt;
   const session: Session = {
     id,
     planId: input.planId ?? undefined,
@@ -56,17 +55,17 @@ export function parseSessionInput(id: string, input: SessionInput): Session {
     importId: input.importId ?? undefined,
     title: input.title || undefined,
     startedAt: input.startedAt,
-    endedAt: input.endedAt,
-    utcOffsetMin: input.utcOffsetMin,
+    endedAt,
+    utcOffsetMin: input.utcOffsetMin ?? 0,
     state: input.state,
-    updatedAt: input.updatedAt ?? input.endedAt,
+    updatedAt: input.updatedAt ?? endedAt,
     sets: input.sets.map(set => ({
       exerciseId: set.exerciseId,
       // Clients may send 0 for the measure that a set does not use.
       reps: set.reps || undefined,
       holdSec: set.holdSec || undefined,
       loadKg: set.loadKg ?? undefined,
-      restSec: set.restSec,
+      restSec: set.restSec ?? 0,
     })),
   };
   const refusal = findSessionRefusal(session);

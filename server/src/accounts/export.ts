@@ -15,7 +15,7 @@ export const EXPORTED_TABLES: ExportedTables = {
   badges: { owner: 'earnedBy' },
   blocks: { owner: 'blockerId' },
   checkIns: { owner: 'userId' },
-  contentReports: { owner: 'reporterId', secrets: ['excerpt', 'mediaId'] },
+  contentReports: { owner: 'reporterId', secrets: ['authorId', 'excerpt', 'mediaId'] },
   corrections: { owner: 'userId' },
   customExercises: { owner: 'ownerId' },
   customPlans: { owner: 'ownerId' },

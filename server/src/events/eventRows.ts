@@ -3,7 +3,7 @@ import type { Athlete } from '@traction/core/api/users';
 import { sql, type InferResult, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
-import { ATHLETE_COLUMNS, isNotBlocked, toAthlete } from '../users/athlete';
+import { ATHLETE_COLUMNS, isNotBlocked, isNotSuspended, toAthlete } from '../users/athlete';
 
 /** SQL condition: `userId` has a row for the current event in `table`. */
 export function hasEventRow(
@@ -46,6 +46,7 @@ export async function loadAttendees(
         .select(['userId', 'joinedAt'])
         .whereRef('eventId', '=', 'events.id')
         .where(isNotBlocked(viewerId, 'eventAttendees.userId'))
+        .where(isNotSuspended('eventAttendees.userId'))
         .orderBy('joinedAt')
         .limit(limit)
         .as('attendees'),

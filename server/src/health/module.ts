@@ -1,6 +1,7 @@
 import { defineRoute } from '@traction/core/api/route';
 import { z } from 'zod';
 import type { Module } from '../module';
+import { watchStalledConnections } from './stalledConnections';
 
 const statusSchema = z.object({ status: z.string() });
 
@@ -21,10 +22,13 @@ const readinessRoute = defineRoute({
 });
 
 export const healthModule: Module = {
-  registerRoutes(router, { db }) {
+  registerRoutes(router, context) {
+    const stopWatching = watchStalledConnections(context);
+    router.app.addHook('onClose', async () => stopWatching());
+
     router.add(livenessRoute, () => ({ status: 'ok' }));
     router.add(readinessRoute, async () => {
-      await db.selectFrom('users').select('id').limit(0).execute();
+      await context.db.selectFrom('users').select('id').limit(0).execute();
       return { status: 'ok' };
     });
   },

@@ -1,42 +1,27 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_PHOTO_PIXELS, mediaRefusals } from '@traction/core/api/media';
 import { RefusalError } from '@traction/core/refusal';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
+import { convertHeic } from './heic';
+import { encodeJpeg, FULL_EDGE_PIXELS } from './jpeg';
 
-const FULL_EDGE_PIXELS = 1600;
 const THUMBNAIL_EDGE_PIXELS = 480;
 
 // Every upload is read once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
 
-/** sharp reads HEIC metadata but ships no HEVC decoder. libheif applies the rotation itself. */
-async function decodeHeic(path: string): Promise<Sharp> {
-  const { default: decode } = await import('heic-decode');
-  const { width, height, data } = await decode({ buffer: await readFile(path) });
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
-
-async function openPhoto(path: string): Promise<Sharp> {
+async function convertPhoto(path: string): Promise<Buffer> {
   const { width, height, compression } = await sharp(path, { limitInputPixels: false }).metadata();
   if (width * height > MAX_PHOTO_PIXELS) throw new RefusalError(mediaRefusals.photoTooLarge);
   return compression === 'hevc'
-    ? decodeHeic(path)
-    : sharp(path, { autoOrient: true, failOn: 'truncated' });
-}
-
-/** sharp writes no metadata unless asked, so the position and the camera are dropped. */
-function encodeJpeg(image: Sharp, edgePixels: number): Promise<Buffer> {
-  return image
-    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+    ? convertHeic(path)
+    : encodeJpeg(sharp(path, { autoOrient: true, failOn: 'truncated' }), FULL_EDGE_PIXELS);
 }
 
 async function encodeFullImage(path: string): Promise<Buffer> {
   try {
-    return await encodeJpeg(await openPhoto(path), FULL_EDGE_PIXELS);
+    return await convertPhoto(path);
   } catch (cause) {
     throw cause instanceof RefusalError
       ? cause

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
+import { deleteExcessUploads } from './cleanup';
 import { preparePhoto } from './photo';
 import { receiveUpload } from './receiveUpload';
 import { runInTemporaryDirectory } from './temporaryDirectory';
@@ -34,6 +35,7 @@ export function uploadMedia(
         .values({ mediaId: id, durationSec: video.durationSec })
         .execute();
     }
+    await deleteExcessUploads(db, userId);
     return { id };
   });
 }

@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { videoRefusals } from '@traction/core/api/records';
-import { RefusalError } from '@traction/core/refusal';
+import { commonRefusals, RefusalError } from '@traction/core/refusal';
 import { getErrorCode } from '../database/errors';
 
 const execFileAsync = promisify(execFile);
+
+const STORAGE_FULL_PATTERN = /No space left on device|Disk quota exceeded/;
 
 /** ffmpeg or ffprobe started, then exited with an error or timed out. */
 export class VideoToolError extends Error {}
@@ -39,6 +41,9 @@ export async function runVideoTool(
       throw new RefusalError(videoRefusals.notInstalled, { cause });
     }
     if (isSpawnError(cause)) throw cause;
+    if (STORAGE_FULL_PATTERN.test(String(cause))) {
+      throw new RefusalError(commonRefusals.unavailable, { cause });
+    }
     throw new VideoToolError(`${tool} failed: inputPath=${inputPath}`, { cause });
   }
 }

@@ -2,7 +2,7 @@ import { notificationPayloadSchema } from '@traction/core/api/notificationPayloa
 import type { Notice } from '@traction/core/notices/notice';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../database/connection';
-import { ATHLETE_COLUMNS, isNotBlocked } from '../users/athlete';
+import { ATHLETE_COLUMNS, isNotBlocked, isNotSuspended } from '../users/athlete';
 
 /** Selects from the notices of `userId`, without those that come from a hidden athlete. */
 export function selectVisibleNotifications(db: Database, userId: string) {
@@ -11,6 +11,7 @@ export function selectVisibleNotifications(db: Database, userId: string) {
     .leftJoin('events', 'events.id', 'notifications.eventId')
     .where('notifications.userId', '=', userId)
     .where(isNotBlocked(userId, 'notifications.followerId'))
+    .where(isNotSuspended('notifications.followerId'))
     .where(isNotBlocked(userId, 'events.organizerId'));
 }
 

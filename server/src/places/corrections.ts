@@ -46,12 +46,20 @@ export function createCorrection(
 ): Promise<{ id: string }> {
   const { id = randomUUID(), kind, note } = input;
   return runContribution(db, userId, placeId, async (transaction, place) => {
+    const storedCorrection = await transaction
+      .selectFrom('corrections')
+      .select('userId')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (storedCorrection?.userId === userId) return { id };
+
     const proposal = await buildProposal(transaction, place, input);
     await transaction
       .insertInto('corrections')
       .values({ ...proposal, id, placeId: place.id, userId, kind, note })
       .onConflict(conflict => conflict.column('id').doNothing())
-      .execute();
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new RefusalError(commonRefusals.forbidden));
     await assertWithinPendingLimit(transaction, userId);
     return { id };
   });

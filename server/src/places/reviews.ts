@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/connection';
 import { awardBadges } from '../progress/badges';
 import { awardXp } from '../progress/xp';
-import { isNotBlocked } from '../users/athlete';
+import { isNotBlocked, isNotSuspended } from '../users/athlete';
 import { attachAuthors } from './authors';
 import { runContribution } from './contribution';
 import { recordReviewDeletion } from './removal';
@@ -28,7 +28,8 @@ export async function listReviews(
     .selectFrom('reviews')
     .selectAll()
     .where('placeId', '=', place.id)
-    .where(isNotBlocked(caller.userId, 'reviews.userId'));
+    .where(isNotBlocked(caller.userId, 'reviews.userId'))
+    .where(isNotSuspended('reviews.userId'));
   return attachAuthors(context, await selectTimePage(context.db, reviews, 'desc', pageQuery));
 }
 

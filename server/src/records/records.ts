@@ -55,9 +55,8 @@ function toRecord(settings: Settings, caller: Caller, row: RecordRow): SkillReco
   const reason = canReadReason ? row.decisionReason : null;
   const buildMediaUrl = row.status === 'validated' ? buildPublicMediaUrl : buildSignedMediaUrl;
   const buildUrl = (variant: MediaVariant) =>
-    row.mediaId && row.videoStatus === 'ready'
-      ? buildMediaUrl(settings, row.mediaId, variant)
-      : null;
+    row.mediaId && buildMediaUrl(settings, row.mediaId, variant);
+  const hasImages = row.videoStatus === 'ready';
   return {
     ...row,
     athlete: toAthlete(settings, row),
@@ -66,8 +65,8 @@ function toRecord(settings: Settings, caller: Caller, row: RecordRow): SkillReco
     loweringReason: row.status === 'validated' && row.value < row.claimedValue ? reason : null,
     videoStatus: row.videoStatus ?? 'deleted',
     videoUrl: buildUrl('video.mp4'),
-    posterUrl: buildUrl('full.jpg'),
-    thumbnailUrl: buildUrl('thumbnail.jpg'),
+    posterUrl: hasImages ? buildUrl('full.jpg') : null,
+    thumbnailUrl: hasImages ? buildUrl('thumbnail.jpg') : null,
   };
 }
 

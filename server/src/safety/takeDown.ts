@@ -58,8 +58,10 @@ export async function decideContentReport(
   { db, callers }: Context,
   moderator: Caller,
   reportId: string,
-  { decision, reason = '', suspendsAuthor = false }: ContentDecision,
+  input: ContentDecision,
 ): Promise<void> {
+  const { decision, suspendsAuthor = false } = input;
+  const reason = input.reason ?? '';
   const isApproved = decision === 'approve';
   if (isApproved && reason === '') throw new RefusalError(safetyRefusals.reasonRequired);
 

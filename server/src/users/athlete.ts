@@ -40,3 +40,12 @@ export function isNotBlocked(viewerId: string | null, userIdColumn: string): Raw
     where hidden_users.viewer_id = ${viewerId} and hidden_users.user_id = ${sql.ref(userIdColumn)}
   )`;
 }
+
+/** SQL condition: `userIdColumn` is null, or names an athlete who is not suspended. */
+export function isNotSuspended(userIdColumn: string): RawBuilder<boolean> {
+  return sql<boolean>`not exists (
+    select 1 from users as suspended_users
+    where suspended_users.id = ${sql.ref(userIdColumn)}
+      and suspended_users.suspension_reason is not null
+  )`;
+}

@@ -49,12 +49,13 @@ export async function updateUser(
   const user = await runTransaction(context.db, async transaction => {
     const current = await transaction
       .selectFrom('users')
-      .select(['displayName', 'avatarMediaId'])
+      .select(['displayName', 'avatarMediaId', 'isOnboarded'])
       .where('id', '=', userId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createDeletedUserError);
     const displayName = update.displayName ?? current.displayName;
-    if (update.isOnboarded && displayName === '') {
+    const isOnboarded = update.isOnboarded || current.isOnboarded;
+    if (isOnboarded && displayName === '') {
       throw new RefusalError(commonRefusals.invalidRequest);
     }
     if (update.avatarMediaId !== undefined) {
@@ -62,7 +63,7 @@ export async function updateUser(
     }
     await transaction
       .updateTable('users')
-      .set({ ...update, searchName: foldText(displayName) })
+      .set({ ...update, isOnboarded, searchName: foldText(displayName) })
       .where('id', '=', userId)
       .execute();
     return getUser(transaction, context.settings, userId);

@@ -1,4 +1,4 @@
-import { mapLinkSchema, placeInputSchema } from '@traction/core/api/places';
+import { mapLinkSchema, placeAddressSchema, placeInputSchema } from '@traction/core/api/places';
 import { decodeAmenityMask, PLACE_TYPES } from '@traction/core/equipment';
 import { XP_AWARDS } from '@traction/core/xp';
 import { useEffect, type ReactElement } from 'react';
@@ -24,8 +24,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
 
 const formSchema = placeInputSchema
-  .pick({ type: true, name: true, address: true, equipment: true, amenities: true })
-  .extend({ mapLink: mapLinkSchema });
+  .pick({ type: true, name: true, equipment: true, amenities: true })
+  .extend({ address: placeAddressSchema, mapLink: mapLinkSchema });
 
 /** The form that submits a missing park or gym. */
 export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {

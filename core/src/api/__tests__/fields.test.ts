@@ -19,3 +19,7 @@ test.each(['yesterday', '2027-02-30T00:00:00Z', '0000-01-01T00:00:00Z'])(
     expect(timeInputSchema.safeParse(time).success).toBe(false);
   },
 );
+
+test('half of an emoji is replaced, and a whole one is kept', () => {
+  expect(createTextSchema(0, 10).parse('💪💪'.slice(0, 3))).toBe('💪\ufffd');
+});

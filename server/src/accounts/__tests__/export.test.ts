@@ -44,3 +44,7 @@ test("holds the athlete's own exercises and plans", () => {
 test('holds no Apple refresh token and no purchase token', () => {
   expect(JSON.stringify(exportedData)).not.toMatch(/refresh-code|purchase-token/);
 });
+
+test('does not name the author of reported content, since a photo shows none', () => {
+  expect(exportedData.contentReports[0]).not.toHaveProperty('authorId');
+});

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createImage, createJpeg } from '../../../../test/support/photos';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { MAX_UNATTACHED_UPLOADS } from '../cleanup';
 import { buildSignedMediaUrl } from '../urls';
 
 const server = setUpTestServer();
@@ -83,4 +84,27 @@ test('refuses a photo whose header declares more pixels than the limit', async (
   photo.writeUInt16BE(30_000, frameHeaderOffset + 7);
 
   await expect(uploadFile(photo)).rejects.toThrow('photo_too_large');
+});
+
+test('refuses a HEIC photo whose image data is damaged', async () => {
+  const photo = await readFile(new URL('fixtures/gradient.heic', import.meta.url));
+  photo.fill(0xff, photo.indexOf('mdat') + 'mdat'.length);
+
+  await expect(uploadFile(photo)).rejects.toThrow('corrupt_media');
+});
+
+test('deletes the oldest unattached upload beyond the limit', async () => {
+  const athlete = await server.createAthlete();
+  const photo = await createJpeg({ width: 8, height: 8 });
+  const ids = [];
+  while (ids.length <= MAX_UNATTACHED_UPLOADS) ids.push(await athlete.upload(photo));
+
+  const rows = await server.db
+    .selectFrom('media')
+    .select('id')
+    .where('userId', '=', athlete.id)
+    .orderBy('createdAt')
+    .execute();
+
+  expect(rows.map(row => row.id)).toEqual(ids.slice(1));
 });

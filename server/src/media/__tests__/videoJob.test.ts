@@ -65,10 +65,10 @@ function terminateLockConnection() {
   `.execute(server.db);
 }
 
-test('has no video URL until the transcode ends', async () => {
+test('has no poster until the transcode ends', async () => {
   const { record } = await submitVideoRecord();
 
-  expect(record).toMatchObject({ videoStatus: 'processing', videoUrl: null });
+  expect(record).toMatchObject({ videoStatus: 'processing', posterUrl: null });
 });
 
 test('serves a range of a pending video through its signed URL', async () => {

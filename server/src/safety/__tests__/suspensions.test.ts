@@ -1,7 +1,12 @@
+import { eventRoutes } from '@traction/core/api/events';
 import { feedRoutes } from '@traction/core/api/feed';
+import { notificationRoutes } from '@traction/core/api/notifications';
+import { reviewRoutes } from '@traction/core/api/reviews';
 import { safetyRoutes } from '@traction/core/api/safety';
 import { userRoutes } from '@traction/core/api/users';
 import { beforeEach, expect, test } from 'vitest';
+import { followAthlete } from '../../../../test/support/community';
+import { sendReview } from '../../../../test/support/contributions';
 import { createAttendee, createTestEvent, listEventChanges } from '../../../../test/support/events';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 
@@ -41,6 +46,34 @@ test("a suspension cancels the athlete's events", async () => {
   await suspendAthlete(athlete);
 
   expect(await listEventChanges(server, attendee)).toEqual(['cancelled']);
+});
+
+test("a suspension hides the athlete's reviews", async () => {
+  const place = await server.insertPlace();
+  await sendReview(athlete, place);
+
+  await suspendAthlete(athlete);
+
+  expect((await moderator.call(reviewRoutes.listReviews, { params: place })).items).toEqual([]);
+});
+
+test('a suspension hides the athlete among attendees', async () => {
+  const { organizer, params } = await createTestEvent(server);
+  await athlete.call(eventRoutes.joinEvent, { params });
+
+  await suspendAthlete(athlete);
+
+  expect((await organizer.call(eventRoutes.getEvent, { params })).attendeeIds).toEqual([
+    organizer.id,
+  ]);
+});
+
+test("a suspension hides the notices of the athlete's follows", async () => {
+  await followAthlete(athlete, moderator);
+
+  await suspendAthlete(athlete);
+
+  expect((await moderator.call(notificationRoutes.listNotifications)).items).toEqual([]);
 });
 
 test('moderators list suspensions with their reason', async () => {

@@ -28,3 +28,11 @@ test("refuses in the athlete's language", async () => {
 
   expect(body.message).toBe(commonRefusals.invalidRequest.message.fr);
 });
+
+test('onboarding cannot be undone', async () => {
+  const athlete = await server.createAthlete();
+
+  const user = await athlete.call(userRoutes.updateMe, { body: { isOnboarded: false } });
+
+  expect(user.isOnboarded).toBe(true);
+});

@@ -56,7 +56,7 @@ test('explains a stop mark that precedes the start mark', async () => {
 });
 
 test('allows a decision while the video is being prepared', async () => {
-  await renderJudging(buildRecord({ videoStatus: 'processing', videoUrl: null }));
+  await renderJudging(buildRecord({ videoStatus: 'processing' }));
 
   expect(screen.getByText(/is being prepared/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();

@@ -1,0 +1,12 @@
+import type { Sharp } from 'sharp';
+
+export const FULL_EDGE_PIXELS = 1600;
+
+/** sharp writes no metadata unless asked, so the position and the camera are dropped. */
+export function encodeJpeg(image: Sharp, edgePixels: number): Promise<Buffer> {
+  return image
+    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer();
+}
