@@ -11,6 +11,7 @@ import { seedSessions } from './sessions';
 
 // Made up: none of these athletes exists.
 const OTHER_NAMES = ['Inès', 'Malik', 'Chloé', 'Yanis', 'Awa', 'Théo', 'Léna', 'Hugo'];
+const ADVANCED_ATHLETE_COUNT = 4;
 
 async function createDemoWorld(server: DevServer): Promise<DemoWorld> {
   const { athlete, moderator } = TEST_LOGINS;
@@ -30,7 +31,10 @@ async function createDemoWorld(server: DevServer): Promise<DemoWorld> {
     }),
     otherAthletes: await Promise.all(
       OTHER_NAMES.map((name, index) =>
-        signInDevAthlete(server.url, `demo-${index}`, { displayName: `${name} Demo` }),
+        signInDevAthlete(server.url, `demo-${index}`, {
+          displayName: `${name} Demo`,
+          level: index < ADVANCED_ATHLETE_COUNT ? 'advanced' : 'intermediate',
+        }),
       ),
     ),
   };

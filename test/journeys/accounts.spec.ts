@@ -27,7 +27,7 @@ test('Acceptance 1: New account onboarding', async ({ openPhone }) => {
   await expect(phone.page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
   await phone.openTab('Profile');
   await expect(phone.getText('Beginner')).toBeVisible();
-  await expect(phone.getText(/^0 XP$/)).toBeVisible();
+  await expect(phone.getText(/^0\sXP$/)).toBeVisible();
 });
 
 test('signs in with an e-mailed code', async ({ server, openPhone }) => {

@@ -228,3 +228,22 @@ test('a moderator merges a place that an athlete marks as a duplicate', async ({
 
   await expect.poll(() => getPlace(athlete, duplicate)).toMatchObject({ id: original.id });
 });
+
+test('a link to a removed place leads back to the map', async ({ server, openPhone }) => {
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openLink('places/00000000-0000-4000-8000-000000000000');
+
+  await phone.tapButton('Open the map');
+
+  await expect(phone.getButton('Near me')).toBeVisible();
+});
+
+test('Moderation opens on the first queue that has items', async ({ server, openPhone }) => {
+  await server.insertPlace({ status: 'pending', createdBy: (await server.createAthlete()).id });
+  const phone = await openPhone({ athlete: await server.createModerator() });
+  await phone.openTab('Profile');
+
+  await phone.tapButton(/^Moderation.*1 waiting/);
+
+  await expect(phone.page.getByRole('radio', { name: 'Places · 1' })).toBeChecked();
+});

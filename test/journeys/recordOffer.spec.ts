@@ -24,3 +24,23 @@ test('offline, a set that is worth a tier opens a prefilled record form', async 
   await expect(phone.getButton('Pull-ups')).toBeVisible();
   await expect(phone.page.getByRole('textbox', { name: 'Reps' })).toHaveValue('8');
 });
+
+test('the record form has no prefilled park when whereabouts are private', async ({
+  server,
+  openPhone,
+}) => {
+  const place = await server.insertPlace({ equipment: ['bars'] });
+  const athlete = await server.createAthlete({ level: 'intermediate', whereabouts: 'private' });
+  const phone = await openPhone({ athlete });
+  await phone.openLink(`places/${place.id}`);
+  await phone.tapButton(/^Train here/);
+  await phone.page.getByRole('radio', { name: 'Pull', exact: true }).click();
+  await phone.tapButton('Start workout');
+  await phone.tapButton('Log set 1');
+  await phone.tapButton('Finish');
+  await phone.tapButton('Finish workout');
+
+  await phone.tapButton('Film it: Pull-ups');
+
+  await expect(phone.getButton('Choose a park')).toBeVisible();
+});

@@ -150,8 +150,8 @@ defineScreenshotTour('place-states', async ({ server, world, openPhone, capture,
   await capture(phone, 'import');
 
   await phone.openLink('places/00000000-0000-4000-8000-000000000000');
-  await phone.getText(t('common.errors.title')).waitFor();
-  await capture(phone, 'error');
+  await phone.getText(t('places.unavailable.title')).waitFor();
+  await capture(phone, 'unavailable');
 
   await phone.setOffline(true);
   await phone.openLink(`places/${world.homePark.id}`);

@@ -186,6 +186,6 @@ defineScreenshotTour('train-here', async ({ server, openPhone, capture, t }) => 
   // Makes the cached place stale, so that opening the screen requests it again.
   await phone.page.clock.setSystemTime(Date.now() + HOUR_MS);
   await phone.tapButton(new RegExp(`^${t('places.trainHere')}`));
-  await phone.getButton(t('common.retry')).last().waitFor();
+  await phone.getText(t('places.unavailable.title')).last().waitFor();
   await capture(phone, 'error');
 });

@@ -44,8 +44,11 @@ export function defineScreenshotTour(area, tour) {
       }
 
       async function capture({ page }, name) {
-        if (hasLargeText) await page.evaluate(applyLargeText);
         await page.waitForTimeout(SETTLE_DELAY_MS);
+        if (hasLargeText) {
+          await page.evaluate(applyLargeText);
+          await page.waitForTimeout(SETTLE_DELAY_MS);
+        }
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${area}-${name}.png` });
         if (!hasLargeText) expect.soft(await findSeriousViolations(page), name).toEqual([]);
       }

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { space } from '../../theme';
 import { ChevronRightIcon } from '../icons/ChevronRightIcon';
 import { Column, Row } from '../Layout';
+import { ProBadge } from '../ProBadge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TierEmblem } from './TierEmblem';
@@ -12,6 +13,8 @@ interface Props {
   tier: Tier | null;
   title: string;
   subtitle: string;
+  /** Shows the Pro badge, for a subtitle that ends with a subscriber's name. */
+  hasProBadge?: boolean;
   value?: string;
   /** A decoration under the subtitle. */
   children?: ReactNode;
@@ -23,6 +26,7 @@ export function EmblemRow({
   tier,
   title,
   subtitle,
+  hasProBadge = false,
   value,
   children,
   onPress,
@@ -40,9 +44,12 @@ export function EmblemRow({
               </Text>
             ) : null}
           </Row>
-          <Text variant="caption" color="quiet">
-            {subtitle}
-          </Text>
+          <Row $gap={space.x2}>
+            <Text variant="caption" color="quiet">
+              {subtitle}
+            </Text>
+            {hasProBadge && <ProBadge />}
+          </Row>
         </Column>
         {children}
       </Column>

@@ -44,7 +44,8 @@ export function PlaceLeaderboard({ placeId }: Props): ReactElement {
         tier={tier}
         title={formatSkillName(skillId)}
         value={formatValue(findSkill(skillId), value)}
-        subtitle={`${name} · ${t('arena.board.athleteCount', { count: athleteCount })}`}
+        subtitle={`${t('arena.board.athleteCount', { count: athleteCount })} · ${name}`}
+        hasProBadge={athlete?.isPro}
         onPress={() => navigation.navigate('Skill', { skillId, placeId })}
       />
     );

@@ -4,7 +4,7 @@ import { listSuggestedRecords } from '@traction/core/skills/recordOffer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useOwnBests } from '../../api/records';
+import { useOwnBests, useOwnRecords } from '../../api/records';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { space } from '../../theme';
 import { Button } from '../Button';
@@ -17,15 +17,23 @@ import { useSkillFormatters } from './useSkillFormatters';
 
 interface Props {
   sets: WorkoutSet[];
+  /** The place of the workout, which prefills the record's park. */
+  placeId?: string;
 }
 
-/** Offers to film the logged sets that would earn a higher tier. It reads cached bests offline. */
-export function RecordOffer({ sets }: Props): ReactElement | null {
+/** Offers to film the sets that would earn a higher tier than any validated or pending record. */
+export function RecordOffer({ sets, placeId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatSkillName, formatValue, formatTier } = useSkillFormatters();
   const bests = useOwnBests().data?.items;
-  const suggestions = bests ? listSuggestedRecords(sets, bests).slice(0, MAX_PENDING_RECORDS) : [];
+  const pendingRecords =
+    useOwnRecords().data?.items.filter(({ status }) => status === 'pending') ?? [];
+  // Highest first, because `listSuggestedRecords` reads the first value of each skill.
+  const claimedValues = bests && [...bests, ...pendingRecords].sort((a, b) => b.value - a.value);
+  const suggestions = claimedValues
+    ? listSuggestedRecords(sets, claimedValues).slice(0, MAX_PENDING_RECORDS)
+    : [];
   if (suggestions.length === 0) return null;
 
   return (
@@ -53,7 +61,9 @@ export function RecordOffer({ sets }: Props): ReactElement | null {
             icon={VideoIcon}
             variant="secondary"
             isCompact
-            onPress={() => navigation.navigate('SubmitRecord', { skillId: skill.id, value })}
+            onPress={() =>
+              navigation.navigate('SubmitRecord', { skillId: skill.id, value, placeId })
+            }
           />
         </Row>
       ))}

@@ -43,9 +43,15 @@ export function SessionOverview({ session }: Props): ReactElement {
           {durationSec > 0 && (
             <Metric label={t('history.session.duration')} value={formatDuration(durationSec)} />
           )}
-          <Metric label={t('history.session.sets')} value={formatNumber(setCount)} />
+          <Metric
+            label={t('history.session.sets', { count: setCount })}
+            value={formatNumber(setCount)}
+          />
           {totalReps > 0 && (
-            <Metric label={t('history.session.reps')} value={formatNumber(totalReps)} />
+            <Metric
+              label={t('history.session.reps', { count: totalReps })}
+              value={formatNumber(totalReps)}
+            />
           )}
           {totalHoldSec > 0 && (
             <Metric label={t('history.session.held')} value={formatDuration(totalHoldSec)} />

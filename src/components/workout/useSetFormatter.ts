@@ -31,7 +31,7 @@ export function useSetFormatter(): (
   return useCallback(
     ({ reps = 0, holdSec, loadKg }) => {
       const holdText = holdSec === undefined ? null : t('common.seconds', { count: holdSec });
-      if (loadKg) return `${holdText ?? reps} × ${formatLoad(loadKg)}`;
+      if (loadKg) return `${holdText ?? reps}\u00a0×\u00a0${formatLoad(loadKg)}`;
       return holdText ?? t('common.reps', { count: reps });
     },
     [t, formatLoad],

@@ -38,8 +38,8 @@ export const arena = {
     emptyFriendsTitle: 'No friends on this leaderboard',
     emptyFriendsMessage: 'Follow athletes to compare your records with theirs.',
     findAthletes: 'Find athletes',
-    athleteCount_one: '{{count, number}} athlete',
-    athleteCount_other: '{{count, number}} athletes',
+    athleteCount_one: '{{count, number}}\u00a0athlete',
+    athleteCount_other: '{{count, number}}\u00a0athletes',
   },
   form: {
     skill: 'Skill',
@@ -49,7 +49,7 @@ export const arena = {
     earnsTier: 'Worth {{tier}} once validated.',
     video: 'Video',
     addVideo: 'Film or choose a video',
-    videoHint: 'One take, up to {{count}} seconds',
+    videoHint: 'One take, up to {{count}}\u00a0seconds',
     replaceVideo: 'Replace video',
     videoRequired: 'Add the video of your set.',
     park: 'Park (optional)',
@@ -63,7 +63,7 @@ export const arena = {
     percent: '{{count}}%',
     cancelUpload: 'Cancel upload',
     offline:
-      'Sending a video needs a connection. You can film now and send it once you are back online.',
+      'Sending a video needs a connection. Film it with your camera app, then choose it here once you are back online.',
   },
   records: {
     title: 'Records',

@@ -14,6 +14,11 @@ export const places = {
   pendingMessage: 'Others will see this place once a moderator approves it.',
   rejectedTitle: 'Not on the map',
   rejectedMessage: 'A moderator decided not to list this place.',
+  unavailable: {
+    title: 'This place is not on the map',
+    message: 'It was removed, or it is still waiting for a moderator.',
+  },
+  openMap: 'Open the map',
   guestTitle: 'See who trains here',
   guestMessage: 'Reviews, the leaderboard and events open with a free account.',
   sources: {
@@ -38,7 +43,7 @@ export const places = {
     action: 'Check in',
     done: 'Checked in',
     earned: 'Checked in · +{{xp}}\u00a0XP',
-    interval: 'You can check in here every {{hours}} hours.',
+    interval: 'You can check in here every {{hours}}\u00a0hours.',
     locating: 'Finding your position…',
     audienceTitle: 'Who sees your check-ins?',
     audienceMessage:
@@ -213,7 +218,6 @@ export const places = {
     remove: 'Remove from favourites',
     emptyTitle: 'No favourites yet',
     emptyMessage: 'Tap the heart on a park or a gym to keep it here.',
-    openMap: 'Open the map',
   },
   submissions: {
     title: 'My contributions',

@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 
 export const arena: Translation<typeof english> = {
   eyebrow: 'Preuve en vidéo',
-  submit: 'Soumettre un record',
+  submit: 'Envoyer un record',
   noTier: 'Pas encore de rang',
   topTier: 'Rang maximal atteint',
   tierAt: '{{tier}} dès {{value}}',
-  toNextTier: '{{tier}}\u00a0: encore {{value}}',
+  toNextTier: '{{tier}} dans {{value}}',
   points_one: '{{count, number}}\u00a0pt',
   points_other: '{{count, number}}\u00a0pts',
   home: {
@@ -41,8 +41,8 @@ export const arena: Translation<typeof english> = {
     emptyFriendsTitle: 'Aucun ami dans ce classement',
     emptyFriendsMessage: 'Suis des athlètes pour comparer tes records aux leurs.',
     findAthletes: 'Trouver des athlètes',
-    athleteCount_one: '{{count, number}} athlète',
-    athleteCount_other: '{{count, number}} athlètes',
+    athleteCount_one: '{{count, number}}\u00a0athlète',
+    athleteCount_other: '{{count, number}}\u00a0athlètes',
   },
   form: {
     skill: 'Figure',
@@ -52,7 +52,7 @@ export const arena: Translation<typeof english> = {
     earnsTier: 'Rang {{tier}} une fois validé.',
     video: 'Vidéo',
     addVideo: 'Filmer ou choisir une vidéo',
-    videoHint: 'Une seule prise, {{count}} secondes au plus',
+    videoHint: 'Une seule prise, {{count}}\u00a0secondes au plus',
     replaceVideo: 'Changer de vidéo',
     videoRequired: 'Ajoute la vidéo de ta série.',
     park: 'Parc (facultatif)',
@@ -67,7 +67,7 @@ export const arena: Translation<typeof english> = {
     percent: '{{count}}\u00a0%',
     cancelUpload: 'Annuler l’envoi',
     offline:
-      'Il faut une connexion pour envoyer une vidéo. Tu peux filmer maintenant et l’envoyer au retour du réseau.',
+      'Il faut une connexion pour envoyer une vidéo. Filme avec l’appareil photo du téléphone, puis choisis-la ici au retour du réseau.',
   },
   records: {
     title: 'Records',
@@ -87,7 +87,7 @@ export const arena: Translation<typeof english> = {
     lowered: 'Revu à la baisse (annoncé\u00a0: {{value}})',
     withdraw: 'Retirer',
     withdrawTitle: 'Retirer ce record\u00a0?',
-    withdrawMessage: 'Le record et sa vidéo seront supprimés. Tu pourras le soumettre à nouveau.',
+    withdrawMessage: 'Le record et sa vidéo seront supprimés. Tu pourras le renvoyer plus tard.',
     withdrawn: 'Record retiré',
     resubmit: 'Envoyer un nouvel essai',
     report: 'Signaler la vidéo',

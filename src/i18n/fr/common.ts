@@ -29,8 +29,8 @@ export const common: Translation<typeof english> = {
   reps_one: '{{count, number}}\u00a0rep',
   reps_other: '{{count, number}}\u00a0reps',
   seconds: '{{count, number}}\u00a0s',
-  sets_one: '{{count, number}} série',
-  sets_other: '{{count, number}} séries',
+  sets_one: '{{count, number}}\u00a0série',
+  sets_other: '{{count, number}}\u00a0séries',
   rating: 'Note de {{rating}} sur 5',
   formerAthlete: 'Ancien athlète',
   tabs: { map: 'Carte', arena: 'Arène', workout: 'Séance', feed: 'Fil', profile: 'Profil' },
@@ -41,7 +41,7 @@ export const common: Translation<typeof english> = {
   },
   offline: {
     title: 'Tu es hors ligne',
-    banner: 'Hors ligne · données enregistrées sur ton téléphone',
+    banner: 'Hors ligne · données du téléphone',
   },
   discard: {
     title: 'Abandonner tes modifications\u00a0?',
@@ -64,11 +64,11 @@ export const common: Translation<typeof english> = {
     invalid: 'Vérifie cette valeur.',
   },
   time: {
-    now: 'à l’instant',
+    now: 'à\u00a0l’instant',
     minutesAgo: 'il y a {{count}}\u00a0min',
     hoursAgo: 'il y a {{count}}\u00a0h',
-    daysAgo_one: 'il y a {{count}} jour',
-    daysAgo_other: 'il y a {{count}} jours',
+    daysAgo_one: 'il y a {{count}}\u00a0jour',
+    daysAgo_other: 'il y a {{count}}\u00a0jours',
   },
   placeTypes: { park: 'Parc de street workout', gym: 'Salle de sport' },
   equipment: {

@@ -17,6 +17,11 @@ export const places: Translation<typeof english> = {
   pendingMessage: 'Les autres verront ce spot dès qu’un modérateur l’aura validé.',
   rejectedTitle: 'Absent de la carte',
   rejectedMessage: 'Un modérateur a décidé de ne pas afficher ce spot.',
+  unavailable: {
+    title: 'Ce spot n’est pas sur la carte',
+    message: 'Il a été retiré, ou il attend encore sa validation.',
+  },
+  openMap: 'Ouvrir la carte',
   guestTitle: 'Découvre qui s’entraîne ici',
   guestMessage:
     'Les avis, le classement et les événements sont accessibles avec un compte gratuit.',
@@ -42,7 +47,7 @@ export const places: Translation<typeof english> = {
     action: 'Check-in',
     done: 'Check-in fait',
     earned: 'Check-in fait · +{{xp}}\u00a0XP',
-    interval: 'Tu peux en refaire un ici toutes les {{hours}} heures.',
+    interval: 'Tu peux en refaire un ici toutes les {{hours}}\u00a0heures.',
     locating: 'Recherche de ta position…',
     audienceTitle: 'Qui voit tes check-ins\u00a0?',
     audienceMessage:
@@ -223,7 +228,6 @@ export const places: Translation<typeof english> = {
     remove: 'Retirer des favoris',
     emptyTitle: 'Pas encore de favori',
     emptyMessage: 'Touche le cœur d’un parc ou d’une salle pour l’ajouter ici.',
-    openMap: 'Ouvrir la carte',
   },
   submissions: {
     title: 'Mes contributions',

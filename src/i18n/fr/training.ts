@@ -3,8 +3,8 @@ import type { Translation } from '../translation';
 
 export const training: Translation<typeof english> = {
   noEquipment: 'Sans équipement',
-  exerciseCount_one: '{{count, number}} exercice',
-  exerciseCount_other: '{{count, number}} exercices',
+  exerciseCount_one: '{{count, number}}\u00a0exercice',
+  exerciseCount_other: '{{count, number}}\u00a0exercices',
   addExercise: 'Ajouter un exercice',
   moveUp: 'Monter',
   moveDown: 'Descendre',
@@ -75,8 +75,8 @@ export const training: Translation<typeof english> = {
     title: 'Programmes',
     newPlan: 'Nouveau programme',
     saveAsPlan: 'En faire un programme',
-    perWeek_one: '{{count}} jour par semaine',
-    perWeek_other: '{{count}} jours par semaine',
+    perWeek_one: '{{count}}\u00a0jour par semaine',
+    perWeek_other: '{{count}}\u00a0jours par semaine',
     day: 'Jour {{number}}',
     estimate: 'environ {{duration}}',
     rest: 'repos {{time}}',

@@ -96,8 +96,8 @@ export const workout: Translation<typeof english> = {
     title: 'Terminer cette séance\u00a0?',
     name: 'Nom de la séance (facultatif)',
     confirm: 'Terminer la séance',
-    remaining_one: 'Il reste {{count}} série prévue.',
-    remaining_other: 'Il reste {{count}} séries prévues.',
+    remaining_one: 'Il reste {{count}}\u00a0série prévue.',
+    remaining_other: 'Il reste {{count}}\u00a0séries prévues.',
     forgotten:
       'Ta dernière série date du {{date}} à {{time}}. Terminer la séance à cette heure-là\u00a0?',
     endAt: 'Terminer à {{time}}',
@@ -139,8 +139,8 @@ export const workout: Translation<typeof english> = {
     asPlanned: 'Comme prévu',
     unknownEquipment:
       'L’équipement de ce spot n’est pas encore sur ton téléphone. Coche ce que tu vois.',
-    swapCount_one: '{{count}} exercice adapté',
-    swapCount_other: '{{count}} exercices adaptés',
+    swapCount_one: '{{count}}\u00a0exercice adapté',
+    swapCount_other: '{{count}}\u00a0exercices adaptés',
     missing: {
       bars: 'Pas de barre ici',
       dips: 'Pas de barres à dips ici',
@@ -149,8 +149,8 @@ export const workout: Translation<typeof english> = {
       wallbars: 'Pas d’espalier ici',
       other: 'Pas d’autre agrès ici',
     },
-    reason: '{{missing}}\u00a0: remplace {{name}}',
-    replaces: 'Remplace {{name}}',
+    reason: '{{missing}}\u00a0: à la place de «\u00a0{{name}}\u00a0»',
+    replaces: 'À la place de «\u00a0{{name}}\u00a0»',
     undoSwap: 'Annuler\u00a0: revenir à {{name}}',
     start: 'Démarrer la séance',
   },

@@ -91,6 +91,10 @@ export function SubmitRecordScreen({
       : describeNextTier(skill, getSkillStanding(skill, []));
   }
 
+  // A record's park is public, so a prefilled one goes above the video, where it cannot be missed.
+  const hasPrefilledPark = params?.placeId !== undefined;
+  const parkField = <ParkField placeId={placeId} onChange={setPlaceId} />;
+
   return (
     <ScrollScreen
       title={t('arena.submit')}
@@ -129,6 +133,7 @@ export function SubmitRecordScreen({
           maxLength={3}
           readOnly={isSending}
         />
+        {hasPrefilledPark && parkField}
         <VideoField
           video={video}
           error={isSubmitted && !video ? t('arena.form.videoRequired') : undefined}
@@ -137,7 +142,7 @@ export function SubmitRecordScreen({
         {skill && (
           <SkillGuide skill={skill} topics={video ? ['standard'] : ['filmingTip', 'standard']} />
         )}
-        <ParkField placeId={placeId} onChange={setPlaceId} />
+        {!hasPrefilledPark && parkField}
         <Banner icon={LockIcon} color="data" message={t('arena.form.privacy')} />
       </Column>
       <DiscardGuard hasUnsavedChanges={!recordId && (isDirty || video !== null)} />

@@ -42,7 +42,9 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
   const { role } = useUser();
   const queryClient = useQueryClient();
   const summary = useModerationSummary();
-  const [activeQueue, setActiveQueue] = useState<QueueName>('records');
+  const [activeQueue, setActiveQueue] = useState(
+    QUEUE_NAMES.find(queue => summary?.[queue]) ?? 'records',
+  );
   const ActiveQueue = QUEUE_COMPONENTS[activeQueue];
 
   function selectQueue(queue: QueueName): void {

@@ -31,7 +31,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
             icon={HeartIcon}
             title={t('places.favorites.emptyTitle')}
             message={t('places.favorites.emptyMessage')}
-            action={{ label: t('places.favorites.openMap'), onPress: openMap }}
+            action={{ label: t('places.openMap'), onPress: openMap }}
           />
         }
       />

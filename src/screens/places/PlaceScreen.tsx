@@ -1,12 +1,14 @@
 import type { Place } from '@traction/core/api/places';
+import { commonRefusals } from '@traction/core/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../../api/errors';
+import { isRefusal, matchesRefusal } from '../../api/errors';
 import { useFavorite, usePlace } from '../../api/places';
 import { IconButton } from '../../components/IconButton';
 import { HeartIcon } from '../../components/icons/HeartIcon';
 import { ShareIcon } from '../../components/icons/ShareIcon';
 import { PlaceDetail } from '../../components/places/PlaceDetail';
+import { UnavailablePlace } from '../../components/places/UnavailablePlace';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
@@ -48,6 +50,13 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>): ReactElement {
   const query = usePlace(route.params.placeId);
   const place = query.data;
 
+  if (matchesRefusal(query.error, commonRefusals.notFound)) {
+    return (
+      <ScrollScreen title={t('places.title')}>
+        <UnavailablePlace />
+      </ScrollScreen>
+    );
+  }
   if (!place || isRefusal(query.error)) {
     return (
       <ScrollScreen title={t('places.title')}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useModerationCount } from '../../api/moderation';
 import { AthleteRecords } from '../../components/arena/AthleteRecords';
 import { IconButton } from '../../components/IconButton';
+import { FeedIcon } from '../../components/icons/FeedIcon';
 import { HeartIcon } from '../../components/icons/HeartIcon';
 import { MapIcon } from '../../components/icons/MapIcon';
 import { SettingsIcon } from '../../components/icons/SettingsIcon';
@@ -56,6 +57,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
             onPress={() => navigation.navigate('Moderation')}
           />
         )}
+        <ListRow
+          icon={FeedIcon}
+          title={t('feed.ownActivity')}
+          onPress={() => navigation.navigate('Activities', { userId: user.id })}
+        />
         <ListRow
           icon={HeartIcon}
           title={t('profile.favorites')}

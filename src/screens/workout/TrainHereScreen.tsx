@@ -1,9 +1,10 @@
 import { selectStarterPlan } from '@traction/core/catalog/plans';
+import { commonRefusals } from '@traction/core/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../../api/errors';
+import { matchesRefusal } from '../../api/errors';
 import { usePlace } from '../../api/places';
-import { ErrorState } from '../../components/ErrorState';
+import { UnavailablePlace } from '../../components/places/UnavailablePlace';
 import { ScrollScreen } from '../../components/Screen';
 import { FittedDayForm } from '../../components/workout/trainHere/FittedDayForm';
 import { useAuth } from '../../context/AuthContext';
@@ -17,13 +18,13 @@ export function TrainHereScreen({ route }: ScreenProps<'TrainHere'>): ReactEleme
   const { formatPlaceName } = useFormatters();
   const { user } = useAuth();
   const { activePlan } = useTraining();
-  const { data: place, error, refetch } = usePlace(route.params.placeId);
+  const { data: place, error } = usePlace(route.params.placeId);
   const plan = activePlan ?? selectStarterPlan(user?.level ?? 'beginner', user?.goals ?? []);
 
-  if (isRefusal(error)) {
+  if (matchesRefusal(error, commonRefusals.notFound)) {
     return (
       <ScrollScreen title={t('workout.trainHere.title')}>
-        <ErrorState error={error} onRetry={refetch} />
+        <UnavailablePlace />
       </ScrollScreen>
     );
   }

@@ -38,8 +38,16 @@ function SummaryTotals({ session }: { session: Session }): ReactElement {
         label={t('workout.summary.duration')}
         value={formatDuration(getDurationSec(session))}
       />
-      <Metric label={t('workout.live.sets')} value={formatNumber(setCount)} />
-      {totalReps > 0 && <Metric label={t('workout.live.reps')} value={formatNumber(totalReps)} />}
+      <Metric
+        label={t('history.session.sets', { count: setCount })}
+        value={formatNumber(setCount)}
+      />
+      {totalReps > 0 && (
+        <Metric
+          label={t('history.session.reps', { count: totalReps })}
+          value={formatNumber(totalReps)}
+        />
+      )}
       {totalHoldSec > 0 && (
         <Metric label={t('workout.live.held')} value={formatDuration(totalHoldSec)} />
       )}
@@ -74,6 +82,9 @@ export function WorkoutSummaryScreen({
   const setsByExerciseId = groupBy(sets, set => set.exerciseId);
   // The server awards the XP when the queued workout reaches it, which can be days later.
   const xp = Math.max(user?.xp ?? 0, previousXp + XP_AWARDS.session);
+  // A record's park is public, so it is not prefilled for an athlete who hides their whereabouts.
+  const recordPlaceId =
+    user?.whereabouts === 'private' ? undefined : (session.placeId ?? undefined);
 
   const footer = (
     <Row $gap={space.x2} $wrap>
@@ -122,7 +133,7 @@ export function WorkoutSummaryScreen({
             ))}
         </Card>
       )}
-      <RecordOffer sets={session.sets} />
+      <RecordOffer sets={session.sets} placeId={recordPlaceId} />
       <SectionLabel title={t('training.catalog.title')} count={setsByExerciseId.size} />
       {[...setsByExerciseId].map(([exerciseId, exerciseSets]) => (
         <Card key={exerciseId} gap={space.x2}>

@@ -44,7 +44,10 @@ export function PreviewSummary({
       </Text>
       <Row $gap={space.x3} $wrap>
         <Metric label={t('history.workouts')} value={formatNumber(newWorkouts.length)} />
-        <Metric label={t('history.session.sets')} value={formatNumber(setCount)} />
+        <Metric
+          label={t('history.session.sets', { count: setCount })}
+          value={formatNumber(setCount)}
+        />
         <Metric label={t('history.editor.exercises')} value={formatNumber(matches.length)} />
       </Row>
       {duplicateCount > 0 && (
