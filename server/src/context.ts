@@ -35,7 +35,7 @@ export function createContext(options: ContextOptions): Context {
     pool,
     db,
     listener,
-    callers: createCallerCache(db, listener),
+    callers: createCallerCache(pool, listener),
   };
 }
 

@@ -5,6 +5,7 @@ import { registerAuthentication } from './auth/access';
 import { closeContext, createContext, type Context, type ContextOptions } from './context';
 import { handleError } from './http/errorHandler';
 import { registerPlugins } from './http/plugins';
+import { RequestLogController } from './http/requestLog';
 import { createRouter } from './http/router';
 import { configureSerialization } from './http/serialization';
 import { MODULES } from './modules';
@@ -24,6 +25,7 @@ export async function createServer(options: ContextOptions): Promise<Server> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: handleError,

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../database/connection';
+import type { Pool } from 'pg';
 import type { Listener } from '../database/listener';
+import { defineStatement } from '../database/statement';
 import type { Viewer } from './caller';
 import { hashToken } from './tokens';
 
@@ -16,16 +17,15 @@ export interface CallerCache {
   evictUser(userId: string): void;
 }
 
-function selectViewer(db: Database, tokenHash: string): Promise<Viewer | undefined> {
-  return db
-    .selectFrom('authTokens')
-    .leftJoin('users', 'users.id', 'authTokens.userId')
-    .select(['tokenHash', 'userId', 'role', 'locale', 'proExpiresAt', 'suspensionReason'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-}
+const selectViewer = defineStatement<[tokenHash: string], Viewer>(
+  'select_viewer',
+  `select token_hash as "tokenHash", user_id as "userId", role, locale,
+    pro_expires_at as "proExpiresAt", suspension_reason as "suspensionReason"
+  from auth_tokens left join users on users.id = user_id
+  where token_hash = $1`,
+);
 
-export function createCallerCache(db: Database, listener: Listener): CallerCache {
+export function createCallerCache(pool: Pool, listener: Listener): CallerCache {
   const tokenHashesByUser = new Map<string | null, Set<string>>();
   const viewers = new LRUCache<string, Viewer>({
     max: MAX_CACHED_TOKENS,
@@ -59,7 +59,7 @@ export function createCallerCache(db: Database, listener: Listener): CallerCache
     if (cachedViewer) return cachedViewer;
 
     const evictionCountBeforeQuery = evictionCount;
-    const viewer = await selectViewer(db, tokenHash);
+    const [viewer] = await selectViewer(pool, [tokenHash]);
     // An eviction during the query may concern this row, which would then be stale.
     if (viewer && evictionCount === evictionCountBeforeQuery) cacheViewer(viewer);
     return viewer ?? null;

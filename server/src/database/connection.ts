@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
 import type { DB } from './schema';
+import { toIsoTime } from './timestamps';
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<DB>;
@@ -12,13 +13,8 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 // pg takes its default role from $USER, which services and containers often leave unset.
 pg.defaults.user ??= userInfo().username;
 
-const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
-  pg.types.builtins.TIMESTAMPTZ,
-);
 const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text =>
-  parseTimestamp(text).toISOString(),
-);
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoTime);
 typeParsers.setTypeParser(pg.types.builtins.DATE, text => text);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -29,7 +25,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
-    options: '-c jit=off',
+    options: '-c jit=off -c timezone=UTC',
     types: typeParsers,
   });
   // Without these listeners, a dropped connection is an uncaught exception.

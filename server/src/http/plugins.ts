@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import underPressure from '@fastify/under-pressure';
 import { MINUTE_MS } from '@traction/core/duration';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 600;
@@ -12,9 +12,21 @@ const MAX_EVENT_LOOP_DELAY_MS = 10_000;
 // A smaller reply fits in TCP's initial congestion window, so compressing it saves no round trip.
 const COMPRESSION_THRESHOLD_BYTES = 14_000;
 
+/** Builds Helmet's middleware once. `@fastify/helmet` builds it again for every request. */
+function registerSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
+}
+
 export async function registerPlugins(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+  registerSecurityHeaders(app);
+  await app.register(underPressure, {
+    maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
+    // The plugin reads a pause longer than this interval as an infinite delay.
+    sampleInterval: MAX_EVENT_LOOP_DELAY_MS,
+  });
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
@@ -25,6 +37,6 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
     timeWindow: MINUTE_MS,
     cache: RATE_LIMIT_KEY_COUNT,
     // Mobile networks share addresses, so a signed-in athlete is counted by account.
-    keyGenerator: request => request.viewer?.userId ?? request.ip,
+    keyGenerator: request => request.viewer?.userId ?? normalizeIP(request.ip),
   });
 }

@@ -3,6 +3,7 @@ import type { Locale } from '@traction/core/locale';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { assertAccess, getRequestLocale } from '../auth/access';
 import type { Caller, Viewer } from '../auth/caller';
+import type { JsonText } from '../database/statement';
 import type { Settings } from '../settings';
 
 type CallerFor<A extends Access> = A extends 'public'
@@ -18,9 +19,11 @@ export type HandlerInput<R extends Route> = ParsedRouteInput<R> & {
   reply: FastifyReply;
 };
 
+type HandlerOutput<R extends Route> = RouteResponse<R> | JsonText<RouteResponse<R>> | FastifyReply;
+
 type Handler<R extends Route> = (
   input: HandlerInput<R>,
-) => RouteResponse<R> | FastifyReply | Promise<RouteResponse<R> | FastifyReply>;
+) => HandlerOutput<R> | Promise<HandlerOutput<R>>;
 
 export interface Router {
   app: FastifyInstance;
@@ -68,6 +71,7 @@ export function createRouter(app: FastifyInstance, settings: Settings): Router {
         const input = { params, query, body, caller, locale, request, reply } as HandlerInput<R>;
         const response = await handler(input);
         if (reply.sent || reply.raw.destroyed) return reply.hijack();
+        if (typeof response === 'string') reply.type('application/json; charset=utf-8');
         return route.response ? response : reply.code(204).send();
       },
     });

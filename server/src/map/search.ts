@@ -1,5 +1,6 @@
 import {
   MIN_SEARCH_LENGTH,
+  type PlaceSummary,
   type SearchQuery,
   type SearchResults,
   type Town,
@@ -10,7 +11,6 @@ import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
 import { defineStatement } from '../database/statement';
 import { getCountryName } from '../geo/countryNames';
-import { PLACE_SUMMARY_SQL, toPlaceSummary, type PlaceSummaryRow } from './placeSummary';
 
 interface TownRow extends Omit<Town, 'region'> {
   subdivision: string;
@@ -18,19 +18,17 @@ interface TownRow extends Omit<Town, 'region'> {
 
 const selectMatches = defineStatement<
   [text: string, lat: number | null, lon: number | null, viewerId: string | null],
-  PlaceSummaryRow | { id: null; matchedTown: TownRow }
+  { summary: PlaceSummary } | { summary: null; matchedTown: TownRow }
 >(
   'map_search',
-  `select ${PLACE_SUMMARY_SQL}, (
+  `select summary, (
     select json_build_object(
       'id', id, 'name', match.town_name, 'country', country, 'subdivision', subdivision,
       'lat', lat, 'lon', lon, 'population', population
     )
     from towns where id = match.town_id
   ) as "matchedTown"
-  from search_map($1, (select to_geography($2, $3)), $4) with ordinality match,
-    lateral (select (match.place).*) places
-  order by match.ordinality`,
+  from search_map($1, point($3, $2), $4) match`,
 );
 
 function toTown({ subdivision, ...town }: TownRow, locale: Locale): Town {
@@ -49,8 +47,8 @@ export async function searchMap(
   if (foldText(q).length < MIN_SEARCH_LENGTH) return results;
 
   for (const row of await selectMatches(pool, [q, lat ?? null, lon ?? null, viewer.userId])) {
-    if (row.id === null) results.towns.push(toTown(row.matchedTown, locale));
-    else results.places.push(toPlaceSummary(row));
+    if (row.summary === null) results.towns.push(toTown(row.matchedTown, locale));
+    else results.places.push(row.summary);
   }
   return results;
 }

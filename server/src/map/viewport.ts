@@ -1,13 +1,17 @@
 import type { MapContent, ViewportQuery } from '@traction/core/api/map';
 import type { BoundingBox } from '@traction/core/geo';
-import { isWithinBounds, normalizeBounds } from '@traction/core/mapGeometry';
+import { normalizeBounds } from '@traction/core/mapGeometry';
 import { MIN_RATING_OPTIONS } from '@traction/core/placeFilters';
 import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
-import { assertCanFilter, toFilterValues } from './filters';
+import { selectJson, type JsonQuery, type JsonText } from '../database/statement';
+import { assertCanFilter, FILTER_ARGUMENTS_SQL, toFilterValues } from './filters';
 import { chooseClusterLevel, countCells, listColumns, MAX_STORED_LEVEL } from './grid';
-import { toPlaceSummary } from './placeSummary';
-import { selectFromCells, selectFromPlaces, type ViewportRow } from './viewportStatements';
+
+const VIEWPORT_SQL = `
+  get_map_content(
+    ${FILTER_ARGUMENTS_SQL}, $7, to_boxes($8, $9, $10, $11), $12, $13, $14, $15
+  )`;
 
 // Stored cells are counted whole. With fewer than this, most of their area is outside the box.
 const MIN_STORED_CELL_COUNT = 12;
@@ -27,57 +31,30 @@ export function chooseStoredLevel(bounds: BoundingBox, query: ViewportQuery): nu
   return level <= maxLevel ? level : null;
 }
 
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 1e6) / 1e6;
-}
-
-function toMapContent(rows: ViewportRow[], bounds: BoundingBox): MapContent {
-  const content: MapContent = { places: [], clusters: [] };
-  for (const row of rows) {
-    if (row.id === null) {
-      const { clusterLat, clusterLon, count } = row;
-      content.clusters.push({
-        lat: roundDegrees(clusterLat),
-        lon: roundDegrees(clusterLon),
-        count,
-      });
-    } else if (isWithinBounds(row, bounds)) {
-      content.places.push(toPlaceSummary(row));
-    }
-  }
-  return content;
-}
-
-export async function getViewport(
-  pool: Pool,
-  viewer: Viewer,
-  query: ViewportQuery,
-): Promise<MapContent> {
-  assertCanFilter(viewer, query);
+export function buildViewportQuery(viewerId: string | null, query: ViewportQuery): JsonQuery {
   const [west, south, east, north] = query.bbox;
   const bounds = normalizeBounds({ west, south, east, north });
-  const sharedValues = [
+  const storedLevel = chooseStoredLevel(bounds, query);
+  const values = [
     ...toFilterValues(query),
+    viewerId,
     bounds.west,
     bounds.south,
     bounds.east,
     bounds.north,
-    viewer.userId,
-  ] as const;
+    storedLevel !== null,
+    storedLevel ?? chooseClusterLevel(bounds, query.zoom),
+    listColumns(bounds, storedLevel ?? MAX_STORED_LEVEL),
+    getMaxPinCount(query.zoom),
+  ];
+  return { name: 'map_viewport', expression: VIEWPORT_SQL, values };
+}
 
-  const storedLevel = chooseStoredLevel(bounds, query);
-  const rows =
-    storedLevel === null
-      ? await selectFromPlaces(pool, [
-          ...sharedValues,
-          chooseClusterLevel(bounds, query.zoom),
-          listColumns(bounds, MAX_STORED_LEVEL),
-          getMaxPinCount(query.zoom),
-        ])
-      : await selectFromCells(pool, [
-          ...sharedValues,
-          storedLevel,
-          listColumns(bounds, storedLevel),
-        ]);
-  return toMapContent(rows, bounds);
+export function getViewport(
+  pool: Pool,
+  viewer: Viewer,
+  query: ViewportQuery,
+): Promise<JsonText<MapContent>> {
+  assertCanFilter(viewer, query);
+  return selectJson(pool, buildViewportQuery(viewer.userId, query));
 }

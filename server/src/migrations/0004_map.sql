@@ -14,6 +14,16 @@ create function to_grid_x(lon double precision) returns integer immutable parall
 create function to_grid_y(lat double precision) returns integer immutable parallel safe
   return floor((1 - asinh(tan(radians(greatest(-85.05, least(85.05, lat))))) / pi()) / 2 * 16777216);
 
+-- Great-circle distance, on the sphere that PostGIS uses. The last factor keeps rounding from taking
+-- antipodes out of the domain of `asin`.
+create function compute_distance_meters(
+  lat double precision, lon double precision, other_lat double precision, other_lon double precision
+) returns double precision immutable parallel safe
+  return 2 * 6371008.8 * asin(sqrt(
+    sin(radians(lat - other_lat) / 2) ^ 2
+      + cos(radians(lat)) * cos(radians(other_lat)) * sin(radians(lon - other_lon) / 2) ^ 2
+  ) * (1 - 1e-15));
+
 -- A facet is one property that a filter can require. The same function encodes a place and a
 -- filter, and the place matches when it has every bit of the filter. Bit 17 is always set.
 create function to_facets(
@@ -47,6 +57,40 @@ begin
   return coalesce(bits, '{17}');
 end $$;
 
+-- The PlaceSummary of core/src/api/map.ts. It is stored with the place, so that a map reply is a
+-- concatenation. `to_json` is immutable for these types.
+create function to_place_summary(
+  id uuid,
+  type place_type,
+  name text,
+  town text,
+  lat double precision,
+  lon double precision,
+  equipment_mask integer,
+  amenity_mask integer,
+  rating_sum integer,
+  rating_count integer,
+  photo_count integer,
+  is_verified boolean,
+  status place_status
+) returns json immutable parallel safe
+  return (
+    select to_json(summary) from (
+      select id, type, name, town, lat, lon,
+        array(
+          select item from unnest(enum_range(null::equipment_item)) with ordinality item
+          where (equipment_mask >> (ordinality::integer - 1)) & 1 = 1
+        ) as equipment,
+        amenities,
+        rating_sum::double precision / greatest(rating_count, 1) as "ratingAvg",
+        rating_count as "ratingCount", photo_count as "photoCount", is_verified as "isVerified", status
+      from (
+        select amenity_mask & 1 > 0 as lighting, amenity_mask & 2 > 0 as parking,
+          amenity_mask & 4 > 0 as wheelchair, amenity_mask & 8 > 0 as restrooms
+      ) amenities
+    ) summary
+  );
+
 alter table places
   add grid_x integer not null generated always as (to_grid_x(lon)) stored,
   add grid_y integer not null generated always as (to_grid_y(lat)) stored,
@@ -54,6 +98,12 @@ alter table places
     to_facets(
       equipment_mask, amenity_mask, type, is_verified, photo_count > 0,
       rating_sum::double precision / greatest(rating_count, 1)
+    )
+  ) stored,
+  add summary json not null generated always as (
+    to_place_summary(
+      id, type, name, town, lat, lon, equipment_mask, amenity_mask, rating_sum, rating_count,
+      photo_count, is_verified, status
     )
   ) stored;
 

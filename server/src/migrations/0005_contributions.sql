@@ -147,30 +147,45 @@ begin
   );
 end $$;
 
-create function count_vote(vote equipment_votes, delta integer) returns void language plpgsql as $$
-declare
-  item_index integer := array_position(enum_range(null::equipment_item), vote.equipment);
-begin
-  perform lock_place_tally(vote.place_id);
-  update place_tallies set
-    present_counts[item_index] = present_counts[item_index] + delta * vote.present::integer,
-    absent_counts[item_index] = absent_counts[item_index] + delta * (not vote.present)::integer
-  where place_id = vote.place_id;
-end $$;
-
+-- Votes and reviews are counted once per statement, so a merge updates each place once.
 create function update_place_equipment() returns trigger language plpgsql as $$
+declare
+  added_votes equipment_votes[];
+  removed_votes equipment_votes[];
+  change record;
+  changed_ids uuid[];
 begin
-  if tg_op <> 'INSERT' then perform count_vote(old, -1); end if;
-  if tg_op <> 'DELETE' then perform count_vote(new, 1); end if;
-  update places set equipment_mask = compute_equipment_mask(id, imported_equipment_mask)
-  where id in (old.place_id, new.place_id)
-    and equipment_mask <> compute_equipment_mask(id, imported_equipment_mask);
+  if tg_op <> 'DELETE' then added_votes := array(select new_rows::equipment_votes from new_rows); end if;
+  if tg_op <> 'INSERT' then removed_votes := array(select old_rows::equipment_votes from old_rows); end if;
+  for change in
+    select place_id, array_position(enum_range(equipment), equipment) as item_index, present,
+      sum(delta) as delta
+    from (select *, 1 as delta from unnest(added_votes) union all select *, -1 from unnest(removed_votes)) votes
+    group by place_id, equipment, present having sum(delta) <> 0 order by place_id
+  loop
+    perform lock_place_tally(change.place_id);
+    update place_tallies set
+      present_counts[change.item_index] =
+        present_counts[change.item_index] + change.delta * change.present::integer,
+      absent_counts[change.item_index] =
+        absent_counts[change.item_index] + change.delta * (not change.present)::integer
+    where place_id = change.place_id;
+    changed_ids := changed_ids || change.place_id;
+  end loop;
+  if changed_ids is not null then
+    update places set equipment_mask = compute_equipment_mask(id, imported_equipment_mask)
+    where id = any (changed_ids)
+      and equipment_mask <> compute_equipment_mask(id, imported_equipment_mask);
+  end if;
   return null;
 end $$;
 
-create trigger equipment_votes_update_place
-  after insert or delete or update of place_id, equipment, present on equipment_votes
-  for each row execute function update_place_equipment();
+create trigger equipment_votes_count_inserts after insert on equipment_votes
+  referencing new table as new_rows execute function update_place_equipment();
+create trigger equipment_votes_count_updates after update on equipment_votes
+  referencing old table as old_rows new table as new_rows execute function update_place_equipment();
+create trigger equipment_votes_count_deletes after delete on equipment_votes
+  referencing old table as old_rows execute function update_place_equipment();
 
 create function apply_imported_equipment() returns trigger language plpgsql as $$
 begin
@@ -182,29 +197,42 @@ create trigger places_apply_imported_equipment
   before update of imported_equipment_mask on places
   for each row execute function apply_imported_equipment();
 
-create function count_review(review reviews, delta integer) returns void language plpgsql as $$
-begin
-  perform lock_place_tally(review.place_id);
-  update place_tallies set star_counts[review.stars] = star_counts[review.stars] + delta
-  where place_id = review.place_id;
-end $$;
-
 create function update_place_rating() returns trigger language plpgsql as $$
+declare
+  added_reviews reviews[];
+  removed_reviews reviews[];
+  change record;
+  changed_ids uuid[];
 begin
-  if tg_op <> 'INSERT' then perform count_review(old, -1); end if;
-  if tg_op <> 'DELETE' then perform count_review(new, 1); end if;
-  update places set (rating_sum, rating_count) = (
-    select sum(stars * review_count), sum(review_count)
-    from place_tallies, unnest(star_counts) with ordinality as counts (review_count, stars)
-    where place_id = places.id
-  )
-  where id in (old.place_id, new.place_id);
+  if tg_op <> 'DELETE' then added_reviews := array(select new_rows::reviews from new_rows); end if;
+  if tg_op <> 'INSERT' then removed_reviews := array(select old_rows::reviews from old_rows); end if;
+  for change in
+    select place_id, stars, sum(delta) as delta
+    from (select *, 1 as delta from unnest(added_reviews) union all select *, -1 from unnest(removed_reviews)) versions
+    group by place_id, stars having sum(delta) <> 0 order by place_id
+  loop
+    perform lock_place_tally(change.place_id);
+    update place_tallies set star_counts[change.stars] = star_counts[change.stars] + change.delta
+    where place_id = change.place_id;
+    changed_ids := changed_ids || change.place_id;
+  end loop;
+  if changed_ids is not null then
+    update places set (rating_sum, rating_count) = (
+      select sum(stars * review_count), sum(review_count)
+      from place_tallies, unnest(star_counts) with ordinality as counts (review_count, stars)
+      where place_id = places.id
+    )
+    where id = any (changed_ids);
+  end if;
   return null;
 end $$;
 
-create trigger reviews_update_place
-  after insert or delete or update of place_id, stars on reviews
-  for each row execute function update_place_rating();
+create trigger reviews_count_inserts after insert on reviews
+  referencing new table as new_rows execute function update_place_rating();
+create trigger reviews_count_updates after update on reviews
+  referencing old table as old_rows new table as new_rows execute function update_place_rating();
+create trigger reviews_count_deletes after delete on reviews
+  referencing old table as old_rows execute function update_place_rating();
 
 create function update_place_photo_count() returns trigger language plpgsql as $$
 begin

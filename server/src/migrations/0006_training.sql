@@ -46,6 +46,17 @@ create table saved_loads (
   primary key (user_id, exercise_id)
 );
 
+-- `loads` is an array of SavedLoad objects.
+create function upsert_saved_loads(owner_id uuid, loads json) returns void language plpgsql as $$
+begin
+  insert into saved_loads (user_id, exercise_id, load_kg, updated_at)
+  select owner_id, *
+  from json_to_recordset(loads) as ("exerciseId" text, "loadKg" float8, "updatedAt" timestamptz)
+  on conflict (user_id, exercise_id) do update
+    set load_kg = excluded.load_kg, updated_at = excluded.updated_at
+    where saved_loads.updated_at <= excluded.updated_at;
+end $$;
+
 create table plan_selections (
   user_id uuid primary key references users on delete cascade,
   -- A catalog slug or the id of a custom plan. Null when the athlete follows no plan.

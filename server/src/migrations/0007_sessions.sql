@@ -63,12 +63,13 @@ begin
   );
 end $$;
 
--- Saves a workout with its XP and activity in one round trip. `session_json` has the columns of
--- `sessions`. `outcome` is 'saved', 'unknown_exercise', or 'ignored' when the id is deleted, is
+-- Saves a workout with its loads, XP and activity in one round trip. `session_json` has the columns
+-- of `sessions`. `outcome` is 'saved', 'unknown_exercise', or 'ignored' when the id is deleted, is
 -- another athlete's, or already has this version or a newer one.
 create function save_session(
   session_json jsonb,
   custom_exercise_ids uuid[],
+  loads json,
   activity_details jsonb,
   xp_amount integer,
   out outcome text,
@@ -127,6 +128,7 @@ begin
   end if;
 
   outcome := 'saved';
+  perform upsert_saved_loads(session.user_id, loads);
   if saved_import_id is not null then
     return;
   end if;

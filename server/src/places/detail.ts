@@ -43,7 +43,7 @@ function toPlace(settings: Settings, viewer: Viewer, row: DetailRow): Place {
     rejectReason: row.rejectReason,
     sources: row.sources,
     shareUrl:
-      settings.publicUrl + buildRouteUrl(placeRoutes.getSharePage, { params: { id: row.id } }),
+      settings.publicUrl + buildRouteUrl(placeRoutes.getSharePage, { params: { id: summary.id } }),
     votes,
     starCounts: row.starCounts ?? [0, 0, 0, 0, 0],
     photos: (row.photos ?? []).map(photo => toPhoto(settings, viewer, photo)),

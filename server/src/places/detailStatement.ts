@@ -2,7 +2,6 @@ import type { Notice, OpenReport } from '@traction/core/api/reports';
 import type { Review } from '@traction/core/api/reviews';
 import type { Equipment } from '@traction/core/equipment';
 import { defineStatement } from '../database/statement';
-import { PLACE_SUMMARY_SQL, type PlaceSummaryRow } from '../map/placeSummary';
 import type { PhotoRow } from './photos';
 import type { PlaceRow } from './visibility';
 
@@ -10,20 +9,19 @@ import type { PlaceRow } from './visibility';
 const MAX_LIST_LENGTH = 10;
 
 /** An aggregate over no rows is null. */
-export interface DetailRow
-  extends
-    PlaceSummaryRow,
-    Pick<
-      PlaceRow,
-      | 'address'
-      | 'country'
-      | 'sources'
-      | 'importedEquipmentMask'
-      | 'mapLink'
-      | 'rejectReason'
-      | 'mergedIntoId'
-      | 'createdBy'
-    > {
+export interface DetailRow extends Pick<
+  PlaceRow,
+  | 'summary'
+  | 'status'
+  | 'address'
+  | 'country'
+  | 'sources'
+  | 'importedEquipmentMask'
+  | 'mapLink'
+  | 'rejectReason'
+  | 'mergedIntoId'
+  | 'createdBy'
+> {
   isAuthorHidden: boolean;
   presentCounts: number[] | null;
   absentCounts: number[] | null;
@@ -86,7 +84,7 @@ export const selectPlaceDetail = defineStatement<
   DetailRow
 >(
   'select_place_detail',
-  `select ${PLACE_SUMMARY_SQL}, address, country, sources,
+  `select summary, status, address, country, sources,
     imported_equipment_mask as "importedEquipmentMask", map_link as "mapLink",
     reject_reason as "rejectReason", merged_into_id as "mergedIntoId",
     created_by as "createdBy", created_by = any (hidden.user_ids) is true as "isAuthorHidden",

@@ -17,7 +17,7 @@ import type { Database } from '../database/connection';
 import { defineStatement } from '../database/statement';
 import { runTransaction } from '../database/transaction';
 import { awardBadges } from '../progress/badges';
-import { saveSessionLoads } from '../training/savedLoads';
+import { listSessionLoads } from '../training/savedLoads';
 import { parseCustomExerciseIds } from './exerciseIds';
 import { toSession } from './sessionRow';
 
@@ -28,11 +28,11 @@ interface SaveResult {
   awardCount: number | null;
 }
 
-const callSaveSession = defineStatement<[string, string[], string, number], SaveResult>(
+const callSaveSession = defineStatement<[string, string[], string, string, number], SaveResult>(
   'save_session',
   `select outcome, saved_place_id as "placeId", saved_import_id as "importId",
      award_count as "awardCount"
-   from save_session($1, $2, $3, $4)`,
+   from save_session($1, $2, $3, $4, $5)`,
 );
 
 function serializeRow(session: OwnedSession): string {
@@ -64,8 +64,8 @@ function awardSessionBadges(db: Database, userId: string): Promise<void> {
 }
 
 /**
- * Answers a request that changed no workout. It repeats the idempotent steps that follow a save,
- * because the first request may have failed between the save and them.
+ * Answers a request that changed no workout. It awards badges again, because the first request may
+ * have failed between the save and that step.
  */
 async function completeReplay(db: Database, session: OwnedSession): Promise<OwnedSession> {
   const row = await db
@@ -76,10 +76,8 @@ async function completeReplay(db: Database, session: OwnedSession): Promise<Owne
   const isDeleted = row === undefined;
   if (isDeleted) return session;
   if (row.userId !== session.userId) throw new RefusalError(commonRefusals.forbidden);
-  const storedSession = toSession(row);
-  await saveSessionLoads(db, session.userId, storedSession);
   await awardSessionBadges(db, session.userId);
-  return storedSession;
+  return toSession(row);
 }
 
 export async function saveSession(
@@ -92,6 +90,7 @@ export async function saveSession(
   const [result] = await callSaveSession(pool, [
     serializeRow(session),
     parseCustomExerciseIds(session.sets),
+    JSON.stringify(listSessionLoads(session)),
     JSON.stringify(buildActivityDetails(session)),
     XP_AWARDS.session,
   ]);
@@ -99,7 +98,6 @@ export async function saveSession(
     throw new RefusalError(sessionRefusals.unknownExercise);
   if (result?.outcome !== 'saved') return completeReplay(db, session);
 
-  await saveSessionLoads(db, userId, session);
   const hasReachedBadge = BADGES.some(
     ({ metric, target }) => metric === 'sessions' && target === result.awardCount,
   );

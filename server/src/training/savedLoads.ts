@@ -1,4 +1,5 @@
 import type { SavedLoad } from '@traction/core/api/training';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 export function listSavedLoads(db: Database, userId: string): Promise<SavedLoad[]> {
@@ -15,20 +16,7 @@ export async function upsertSavedLoads(
   userId: string,
   loads: SavedLoad[],
 ): Promise<void> {
-  if (loads.length === 0) return;
-  await db
-    .insertInto('savedLoads')
-    .values(loads.map(load => ({ ...load, userId })))
-    .onConflict(conflict =>
-      conflict
-        .columns(['userId', 'exerciseId'])
-        .doUpdateSet(({ ref }) => ({
-          loadKg: ref('excluded.loadKg'),
-          updatedAt: ref('excluded.updatedAt'),
-        }))
-        .whereRef('savedLoads.updatedAt', '<=', 'excluded.updatedAt'),
-    )
-    .execute();
+  await sql`select upsert_saved_loads(${userId}, ${JSON.stringify(loads)})`.execute(db);
 }
 
 interface SessionLoads {
@@ -37,19 +25,15 @@ interface SessionLoads {
 }
 
 /**
- * Saves the last load entered for each exercise of `session`. The loads are dated at its start, so
+ * Lists the last load entered for each exercise of `session`. The loads are dated at its start, so
  * a load that the phone saved during or after the workout takes precedence.
  */
-export function saveSessionLoads(
-  transaction: Database,
-  userId: string,
-  session: SessionLoads,
-): Promise<void> {
+export function listSessionLoads(session: SessionLoads): SavedLoad[] {
   const loadsByExerciseId = new Map<string, SavedLoad>();
   for (const { exerciseId, loadKg } of session.sets) {
     if (typeof loadKg === 'number') {
       loadsByExerciseId.set(exerciseId, { exerciseId, loadKg, updatedAt: session.startedAt });
     }
   }
-  return upsertSavedLoads(transaction, userId, [...loadsByExerciseId.values()]);
+  return [...loadsByExerciseId.values()];
 }
