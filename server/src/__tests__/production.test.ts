@@ -42,6 +42,13 @@ test('answers the health check', async () => {
   expect((await app.inject('/health')).json()).toEqual({ status: 'ok' });
 });
 
+test.each(['/health', '/me', '/unknown'])('sends security headers from %s', async url => {
+  const { headers } = await app.inject(url);
+
+  expect(headers['x-content-type-options']).toBe('nosniff');
+  expect(headers['content-security-policy']).toContain("default-src 'self'");
+});
+
 test('has no dev route', () => {
   expect(app.printRoutes({ commonPrefix: false })).not.toContain('/dev/');
 });

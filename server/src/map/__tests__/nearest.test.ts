@@ -1,5 +1,6 @@
 import { mapRoutes } from '@traction/core/api/map';
-import { offsetNorth } from '@traction/core/geo';
+import { computeDistanceMeters, offsetNorth } from '@traction/core/geo';
+import { wrapLongitude } from '@traction/core/mapGeometry';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { PARIS } from '../../../../test/support/testServer';
@@ -23,6 +24,30 @@ test('orders by meters, not by degrees', async () => {
   await server.insertPlace({ name: '730 m east', lon: PARIS.lon + 0.01 });
 
   expect(await listNearestNames()).toEqual(['730 m east', '890 m north']);
+});
+
+test.each([
+  ['Paris', PARIS],
+  ['Svalbard', { lat: 78.2, lon: 15.6 }],
+  ['the west of the antimeridian', { lat: -16.8, lon: 179.99 }],
+  ['the east of the antimeridian', { lat: -16.8, lon: -179.99 }],
+  ['the North Pole', { lat: 89.7, lon: 0 }],
+])('lists the true nearest 20 of 100 places around %s', async (_, origin) => {
+  const spiral = Array.from({ length: 100 }, (_item, index) => ({
+    name: `Park ${index}`,
+    lat: origin.lat + index * 0.002 * Math.sin(index),
+    lon: wrapLongitude(origin.lon + index * 0.002 * Math.cos(index)),
+  }));
+  await server.db
+    .insertInto('places')
+    .values(spiral.map(place => ({ ...place, type: 'park', status: 'approved' })))
+    .execute();
+
+  const expectedNames = spiral
+    .sort((a, b) => computeDistanceMeters(origin, a) - computeDistanceMeters(origin, b))
+    .slice(0, 20)
+    .map(place => place.name);
+  expect(await listNearestNames(origin)).toEqual(expectedNames);
 });
 
 test('lists only the places that have all the equipment', async () => {

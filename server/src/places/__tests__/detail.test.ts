@@ -17,6 +17,8 @@ function getSharePage({ id }) {
 
 test('reads a place with one prepared statement', async () => {
   const place = await server.insertPlace();
+  // The first request also looks up the token.
+  await getPlace(athlete, place);
   const querySpy = vi.spyOn(server.context.pool, 'query');
 
   await getPlace(athlete, place);
