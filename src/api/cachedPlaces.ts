@@ -3,15 +3,15 @@ import type { PlaceSummary } from '@traction/core/api/map';
 import { useAccount } from '../context/AccountContext';
 import {
   applyCacheUpdate,
+  PLACE_CACHE_QUERY_NAME,
   readCachedPlaces,
-  writeCachedPlaces,
   type PlaceCacheUpdate,
 } from '../storage/placeCache';
 import type { Store } from '../storage/store';
 
 function buildCacheQuery(store: Store) {
   return queryOptions({
-    queryKey: ['cachedPlaces'],
+    queryKey: [PLACE_CACHE_QUERY_NAME],
     queryFn: () => readCachedPlaces(store),
     staleTime: 'static',
     structuralSharing: false,
@@ -37,6 +37,5 @@ export function useUpdatePlaceCache(): (update: PlaceCacheUpdate) => Promise<voi
     const places = applyCacheUpdate(queryClient.getQueryData(cacheQuery.queryKey) ?? [], update);
     if (update.places.length === 0 && places.length === previousCount) return;
     queryClient.setQueryData(cacheQuery.queryKey, places);
-    await writeCachedPlaces(store, places);
   };
 }

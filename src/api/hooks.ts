@@ -18,6 +18,7 @@ import { useAuth } from '../context/AuthContext';
 import { useToast } from '../context/ToastContext';
 import type { Persistence } from '../storage/queryCache';
 import { buildRequest } from './client';
+import { useEnabledWhileFocused } from './useEnabledWhileFocused';
 
 type PagedRoute = Route & { response: z.ZodType<Page<unknown>> };
 type PageOf<R extends PagedRoute> = z.output<R['response']>;
@@ -53,15 +54,15 @@ export function invalidateRoutes(queryClient: QueryClient, routes: Route[]): voi
     void queryClient.invalidateQueries({ queryKey: buildQueryKey(route) });
 }
 
-function buildSharedOptions({
-  enabled = true,
+function useSharedOptions({
+  enabled,
   persistence = 'recent',
   keepsPreviousData,
   staleTimeMs,
 }: QueryOptions) {
   return {
-    enabled,
-    meta: { persistence },
+    enabled: useEnabledWhileFocused(enabled),
+    meta: { persistence, staleTimeMs },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...(staleTimeMs !== undefined && { staleTime: staleTimeMs }),
     ...(persistence === 'none' && { gcTime: MINUTE_MS }),
@@ -75,7 +76,7 @@ export function useApiQuery<R extends Route>(
 ): UseQueryResult<RouteResponse<R>> {
   const { api } = useAuth();
   return useQuery({
-    ...buildSharedOptions(options),
+    ...useSharedOptions(options),
     queryKey: buildQueryKey(route, input),
     queryFn: ({ signal }) => api.call(route, input, signal),
   });
@@ -93,7 +94,7 @@ export function useApiList<R extends PagedRoute>(
 ): UseInfiniteQueryResult<PagedData<PageOf<R>>> {
   const { api } = useAuth();
   return useInfiniteQuery({
-    ...buildSharedOptions(options),
+    ...useSharedOptions(options),
     queryKey: [...buildQueryKey(route, input), 'pages'],
     queryFn({ pageParam: cursor, signal }) {
       const query = { ...(input as UrlInput).query, cursor };

@@ -19,6 +19,7 @@ import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { useAuth } from '../context/AuthContext';
 import { useCachedPlaces, useUpdatePlaceCache } from './cachedPlaces';
 import { buildQueryKey, useApiQuery } from './hooks';
+import { useEnabledWhileFocused } from './useEnabledWhileFocused';
 
 const SEARCH_DEBOUNCE_MS = 200;
 // Loads a margin around the view, so that pins are already there when a pan starts.
@@ -49,7 +50,7 @@ function usePlacesQuery<R extends Route>(
   const { api } = useAuth();
   const updatePlaceCache = useUpdatePlaceCache();
   const { data, error, refetch, isPlaceholderData } = useQuery<RouteResponse<R>>({
-    enabled,
+    enabled: useEnabledWhileFocused(enabled),
     queryKey: buildQueryKey(route, input),
     async queryFn({ signal }) {
       const response = await api.call(route, input, signal);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
@@ -42,6 +43,9 @@ export function PagedList<Item>({
   empty,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
+  // A hidden list can have no height, and would then reach its end after every page.
+  const loadsOnScroll = useIsFocused() && !query.isFetchNextPageError;
+
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
   }
@@ -59,7 +63,7 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => renderItem(item, index)}
       {...listProps}
       onRefresh={query.refetch}
-      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReached={loadsOnScroll ? loadNextPage : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={query.hasNextPage ? footer : undefined}

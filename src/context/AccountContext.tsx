@@ -16,6 +16,7 @@ import { createQueryClient } from '../api/queryClient';
 import { StorageGate } from '../components/StorageGate';
 import type { KeyValueStorage } from '../services/storage';
 import { openOfflineQueue, type OfflineQueue, type QueueEntry } from '../storage/offlineQueue';
+import { persistPlaceCache } from '../storage/placeCache';
 import { persistQueryCache, restoreQueryCache } from '../storage/queryCache';
 import { createAccountStore, type Store } from '../storage/store';
 import { createRequiredContext } from '../utils/requiredContext';
@@ -52,6 +53,7 @@ async function openAccount(
 function startAccount({ store, queue, queryClient }: Account): () => void {
   const cleanups = [
     persistQueryCache(store, queryClient),
+    persistPlaceCache(store, queryClient),
     onlineManager.subscribe(isOnline => isOnline && queue.flush()),
     focusManager.subscribe(isFocused => isFocused && queue.flush()),
     queue.stop,

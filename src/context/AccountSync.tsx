@@ -1,10 +1,15 @@
+import { trainingRoutes } from '@traction/core/api/training';
 import { userRoutes } from '@traction/core/api/users';
 import { DAY_MS } from '@traction/core/duration';
 import { useEffect } from 'react';
-import { useApiQuery } from '../api/hooks';
+import { invalidateRoutes, useApiQuery } from '../api/hooks';
+import type { QueueEntry } from '../storage/offlineQueue';
 import { useAccount } from './AccountContext';
 import { useAuth } from './AuthContext';
 import { useToast } from './ToastContext';
+
+/** These writes change no response but the training data. A workout queues one per changed load. */
+const TRAINING_KINDS: QueueEntry['kind'][] = ['exercise', 'plan'];
 
 function useUserRefresh(): void {
   const { user, setUser } = useAuth();
@@ -37,15 +42,18 @@ function useProExpiry(): void {
 function useQueueResults(): void {
   const { queue, queryClient } = useAccount();
   const { showToast } = useToast();
-  useEffect(
-    () =>
-      queue.onResult(({ entry }) => {
-        if (entry.refusal) showToast({ message: entry.refusal.message, tone: 'error' });
-        const isDrained = queue.getEntries().every(({ refusal }) => refusal !== null);
-        if (isDrained) void queryClient.invalidateQueries();
-      }),
-    [queue, queryClient, showToast],
-  );
+  useEffect(() => {
+    let hasOnlyTrainingWrites = true;
+    return queue.onResult(({ entry }) => {
+      if (entry.refusal) showToast({ message: entry.refusal.message, tone: 'error' });
+      hasOnlyTrainingWrites &&= TRAINING_KINDS.includes(entry.kind);
+      const isDrained = queue.getEntries().every(({ refusal }) => refusal !== null);
+      if (!isDrained) return;
+      if (hasOnlyTrainingWrites) invalidateRoutes(queryClient, [trainingRoutes.getTrainingData]);
+      else void queryClient.invalidateQueries();
+      hasOnlyTrainingWrites = true;
+    });
+  }, [queue, queryClient, showToast]);
 }
 
 /** Keeps the stored user and the query cache in step with the server. */

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { preferencesSchema, type User } from '@traction/core/api/users';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { createApiClient, type ApiClient } from '../api/client';
@@ -68,7 +69,8 @@ export function AuthProvider({ deviceState, children }: Props): ReactElement {
       signOut: clearLogin,
       setUser(nextUser: User) {
         if (latest.current.userId !== nextUser.id) return;
-        setLogin(current => current && { ...current, user: nextUser });
+        // An unchanged user keeps its identity, so that a refresh re-renders no screen.
+        setLogin(current => current && replaceEqualDeep(current, { ...current, user: nextUser }));
         // The stored user is a copy that the next launch fetches again.
         deviceState.saveUser(nextUser).catch(() => undefined);
       },

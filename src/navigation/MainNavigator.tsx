@@ -1,6 +1,7 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { refetchStaleQueries } from '../api/queryClient';
 import { Celebrations } from '../components/profile/Celebrations';
 import { useAccount } from '../context/AccountContext';
 import { BillingSync } from '../context/BillingSync';
@@ -35,17 +36,13 @@ export function MainNavigator(): ReactElement {
   const { userId, queryClient } = useAccount();
   const isGuest = userId === null;
 
-  // Screens stay mounted in their stacks, so returning to one would not refetch its stale data.
-  function refetchStaleQueries(): void {
-    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-  }
-
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       onReady={openPendingLink}
-      onStateChange={refetchStaleQueries}
+      // Screens stay mounted in their stacks, so returning to one would not refetch its stale data.
+      onStateChange={() => refetchStaleQueries(queryClient)}
     >
       {!isGuest && (
         <>

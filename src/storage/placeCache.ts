@@ -1,10 +1,17 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { placeSummarySchema, type PlaceSummary } from '@traction/core/api/map';
 import { z } from 'zod';
+import { writeAfterQueryUpdates } from './queryCache';
 import { CACHE_KEY_PREFIX, type StorageFormat, type Store } from './store';
 
 // About 500 KB, and under Android's limit of 2 MB per value even with the longest names.
 export const MAX_CACHED_PLACE_COUNT = 1500;
 
+/** The query that holds the cache in memory. */
+export const PLACE_CACHE_QUERY_NAME = 'cachedPlaces';
+
+// Every pan updates the cache, and a write serializes all of it.
+const WRITE_DELAY_MS = 2000;
 const STORAGE_KEY = `${CACHE_KEY_PREFIX}places`;
 const FORMAT: StorageFormat<PlaceSummary[]> = { version: 1, schema: z.array(placeSummarySchema) };
 
@@ -31,4 +38,15 @@ export async function readCachedPlaces(store: Store): Promise<PlaceSummary[]> {
 export function writeCachedPlaces(store: Store, places: PlaceSummary[]): Promise<void> {
   // A failed write only means that the places are fetched again.
   return store.write(STORAGE_KEY, FORMAT, places).catch(() => undefined);
+}
+
+/** Writes the place cache shortly after each change. Returns the function that stops it. */
+export function persistPlaceCache(store: Store, queryClient: QueryClient): () => void {
+  return writeAfterQueryUpdates(
+    queryClient,
+    // The first update is the read from storage.
+    ({ queryKey, state }) => queryKey[0] === PLACE_CACHE_QUERY_NAME && state.dataUpdateCount > 1,
+    WRITE_DELAY_MS,
+    () => writeCachedPlaces(store, queryClient.getQueryData([PLACE_CACHE_QUERY_NAME]) ?? []),
+  );
 }

@@ -76,22 +76,34 @@ export function writeQueryCache(store: Store, queryClient: QueryClient): Promise
   return store.write(STORAGE_KEY, FORMAT, selectQueriesToCache(queryClient)).catch(() => undefined);
 }
 
-/** Writes the cache shortly after each change. Returns the function that stops it. */
-export function persistQueryCache(store: Store, queryClient: QueryClient): () => void {
+/** Calls `write` at most once per `delayMs` when matching queries get data. Returns the cleanup. */
+export function writeAfterQueryUpdates(
+  queryClient: QueryClient,
+  isMatch: (query: Query) => boolean,
+  delayMs: number,
+  write: () => Promise<void>,
+): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function writeCache(): void {
+  function handleTimeout(): void {
     timer = undefined;
-    void writeQueryCache(store, queryClient);
+    void write();
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {
-    if (event.type === 'updated' && event.action.type === 'success' && isPersisted(event.query)) {
-      timer ??= setTimeout(writeCache, WRITE_DELAY_MS);
+    if (event.type === 'updated' && event.action.type === 'success' && isMatch(event.query)) {
+      timer ??= setTimeout(handleTimeout, delayMs);
     }
   });
   return () => {
     unsubscribe();
     clearTimeout(timer);
   };
+}
+
+/** Writes the cache shortly after each change. Returns the function that stops it. */
+export function persistQueryCache(store: Store, queryClient: QueryClient): () => void {
+  return writeAfterQueryUpdates(queryClient, isPersisted, WRITE_DELAY_MS, () =>
+    writeQueryCache(store, queryClient),
+  );
 }

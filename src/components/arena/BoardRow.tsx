@@ -1,5 +1,5 @@
 import type { BoardEntry } from '@traction/core/api/skills';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAccount } from '../../context/AccountContext';
@@ -23,7 +23,11 @@ interface Props {
 const MAX_FONT_SCALE = 1.3;
 
 /** One position of a board. */
-export function BoardRow({ entry, valueText, isPinned = false }: Props): ReactElement {
+export const BoardRow = memo(function BoardRowContent({
+  entry,
+  valueText,
+  isPinned = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { userId } = useAccount();
@@ -68,7 +72,7 @@ export function BoardRow({ entry, valueText, isPinned = false }: Props): ReactEl
       </Row>
     </Card>
   );
-}
+});
 
 const RankCell = styled.View`
   min-width: 28px;

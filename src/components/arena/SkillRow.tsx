@@ -1,6 +1,6 @@
 import type { Skill } from '@traction/core/skills/index';
 import { getSkillStanding, type BestValue } from '@traction/core/skills/standing';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ProgressBar } from '../ProgressBar';
 import { EmblemRow } from './EmblemRow';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A skill with the athlete's tier and the distance to the next one. It opens the skill. */
-export function SkillRow({ skill, bests }: Props): ReactElement {
+export const SkillRow = memo(function SkillRowContent({ skill, bests }: Props): ReactElement {
   const navigation = useStackNavigation();
   const { formatSkillName, formatValue, formatTier, describeNextTier } = useSkillFormatters();
   const standing = getSkillStanding(skill, bests);
@@ -36,4 +36,4 @@ export function SkillRow({ skill, bests }: Props): ReactElement {
       )}
     </EmblemRow>
   );
-}
+});

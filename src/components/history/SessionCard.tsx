@@ -1,7 +1,7 @@
 import { getDayOfMonth, getSessionDay } from '@traction/core/history/calendar';
 import type { HistoryEntry } from '@traction/core/history/digest';
 import { computeTotals, getDurationSec, listExerciseIds } from '@traction/core/history/totals';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useSessionQueueEntry } from '../../api/sessions';
@@ -23,7 +23,9 @@ interface Props {
 }
 
 /** One workout of the History list. */
-export function SessionCard({ entry: { session, bestSetIndexes } }: Props): ReactElement {
+export const SessionCard = memo(function SessionCardContent({
+  entry: { session, bestSetIndexes },
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { getExerciseName } = useExerciseText();
@@ -86,7 +88,7 @@ export function SessionCard({ entry: { session, bestSetIndexes } }: Props): Reac
       </Row>
     </Card>
   );
-}
+});
 
 const DateTile = styled(Column)`
   min-width: 52px;

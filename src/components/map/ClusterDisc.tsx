@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useFormatters } from '../../i18n/format';
@@ -9,7 +9,11 @@ const BASE_SIZE = 30;
 const SIZE_PER_CHARACTER = 4;
 
 /** The marker of several places, with their count. */
-export function ClusterDisc({ count }: { count: number }): ReactElement {
+export const ClusterDisc = memo(function ClusterDiscContent({
+  count,
+}: {
+  count: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const label =
@@ -25,7 +29,7 @@ export function ClusterDisc({ count }: { count: number }): ReactElement {
       </Disc>
     </Halo>
   );
-}
+});
 
 const Halo = styled.View`
   padding: 5px;

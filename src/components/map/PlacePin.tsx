@@ -1,5 +1,5 @@
 import type { PlaceType } from '@traction/core/equipment';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme';
@@ -22,7 +22,10 @@ interface Props {
 }
 
 /** The marker of a place, for a `bottom` anchor. A pending place is hollow and dashed. */
-export function PlacePin({ type, isPending = false }: Props): ReactElement {
+export const PlacePin = memo(function PlacePinContent({
+  type,
+  isPending = false,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const TypeIcon = PLACE_TYPE_ICONS[type];
   const color = PLACE_TYPE_COLORS[type];
@@ -43,7 +46,7 @@ export function PlacePin({ type, isPending = false }: Props): ReactElement {
       </Glyph>
     </Frame>
   );
-}
+});
 
 const Frame = styled.View`
   width: ${WIDTH}px;

@@ -91,7 +91,8 @@ export function ArenaScreen({ navigation }: ScreenProps<'Arena'>): ReactElement 
         data={selectedCategory ? [selectedCategory] : CATEGORIES}
         extraData={bests}
         keyExtractor={category => category}
-        initialNumToRender={2}
+        // One category fills the first screen.
+        initialNumToRender={1}
         renderItem={({ item }) => (
           <Column $gap={space.x3}>
             <CategorySection category={item} bests={bests ?? []} />

@@ -101,7 +101,9 @@ test('aborts the request of a pan that another pan replaces', async () => {
 test('shows cached pins at launch before any request returns', async () => {
   const device = createMapDevice([buildPlaceSummary(1)]);
   const view = await openMap(device);
-  await screen.findByLabelText('Park 1');
+  await waitFor(() =>
+    expect([...device.services.storage.items.values()].join()).toContain('Park 1'),
+  );
   await view.unmount();
   device.services.network.fetch = neverResolve;
 
