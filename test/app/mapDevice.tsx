@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { mapRoutes } from '@traction/core/api/map';
 import { isWithinBounds } from '@traction/core/mapGeometry';
 import { matchesFilters, selectNearest } from '@traction/core/placeFilters';
@@ -43,5 +44,12 @@ export function createMapDevice(places = []) {
     nextCursor: null,
   }));
 
-  return { ...device, map };
+  /** The place cache is written some time after a response. */
+  function waitForStoredText(text) {
+    return waitFor(() =>
+      expect([...device.services.storage.items.values()].join()).toContain(text),
+    );
+  }
+
+  return { ...device, map, waitForStoredText };
 }

@@ -101,9 +101,7 @@ test('aborts the request of a pan that another pan replaces', async () => {
 test('shows cached pins at launch before any request returns', async () => {
   const device = createMapDevice([buildPlaceSummary(1)]);
   const view = await openMap(device);
-  await waitFor(() =>
-    expect([...device.services.storage.items.values()].join()).toContain('Park 1'),
-  );
+  await device.waitForStoredText('Park 1');
   await view.unmount();
   device.services.network.fetch = neverResolve;
 

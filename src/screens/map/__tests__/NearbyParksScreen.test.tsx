@@ -19,6 +19,7 @@ test('lists cached parks while offline', async () => {
   const device = createMapDevice(PLACES);
   const view = await device.renderScreen('NearbyParks', { params });
   await screen.findByText('Park 3');
+  await device.waitForStoredText('Park 3');
   await view.unmount();
   device.services.network.setOnline(false);
 
