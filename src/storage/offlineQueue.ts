@@ -137,8 +137,9 @@ export async function openOfflineQueue(
   return {
     async enqueue({ kind, key }, route, input) {
       await runExclusive(() => {
-        // A replacement keeps its position, because later entries may depend on it.
-        const replacedEntry = entries.find(entry => entry.key === key);
+        // A replacement keeps its position, because later entries may depend on it. An edited
+        // session moves to the end instead: it may now use an exercise that was queued later.
+        const replacedEntry = entries.find(entry => entry.key === key && kind !== 'session');
         const sequence = replacedEntry?.sequence ?? (entries.at(-1)?.sequence ?? 0) + 1;
         const request = buildRequest(route, input);
         return saveEntry({

@@ -76,3 +76,18 @@ test('a replacement written during a send is also sent', async () => {
 
   expect(listSentBodies(sendRequest)).toEqual(['original', 'edited']);
 });
+
+test.each([
+  ['exercise', ['edited', 'other']],
+  ['session', ['other', 'edited']],
+])('an edited %s is sent in the order %j', async (kind, expectedBodies) => {
+  const sendRequest = jest.fn();
+  const { queue, enqueueNote } = await openQueue(sendRequest);
+  await queue.enqueue({ kind, key: 'a' }, ROUTE, { body: 'original' });
+  await enqueueNote('other');
+  await queue.enqueue({ kind, key: 'a' }, ROUTE, { body: 'edited' });
+
+  await drainQueue(queue);
+
+  expect(listSentBodies(sendRequest)).toEqual(expectedBodies);
+});
