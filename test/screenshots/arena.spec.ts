@@ -113,7 +113,7 @@ async function tourForm(tour) {
     const record = await (await route.fetch()).json();
     await route.fulfill({ json: { ...record, videoStatus: 'processing' } });
   });
-  await phone.tapButton(/Planche/);
+  await phone.tapButton(/planche/i);
   await phone.getText(t('arena.player.processing')).waitFor();
   await capture(phone, 'record-processing');
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });

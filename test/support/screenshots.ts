@@ -21,6 +21,7 @@ const VARIANTS = {
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch or by screen reader, never by keyboard focus.
     .disableRules('scrollable-region-focusable')
     .analyze();

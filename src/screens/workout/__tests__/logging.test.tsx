@@ -39,7 +39,7 @@ describe('typing a load', () => {
   ])('in %s reads "%s" as 12.5', async (locale, text, expectedLabel) => {
     await renderDips({}, { user: buildUser({ locale }) });
     await pressButton(/^0 .+ kg$/);
-    await fireEvent.changeText(screen.getByLabelText(/^Kilogram/), text);
+    await fireEvent.changeText(screen.getByLabelText(/^Kilo/), text);
     await pressButton('OK');
     expect(await findButton(expectedLabel)).toBeOnTheScreen();
   });
