@@ -17,16 +17,6 @@ const ANDROID_CSV_TYPES = [
   'application/octet-stream',
 ];
 
-/** react-native-fs throws on invalid UTF-8. The CSV reader needs U+FFFD to name the line instead. */
-async function readFileText(uri: string): Promise<string> {
-  try {
-    return await readFile(uri, 'utf8');
-  } catch {
-    const byteString = await readFile(uri, 'ascii');
-    return byteString.replace(/[\u0080-\u00ff]/g, '\uFFFD');
-  }
-}
-
 /** A picked URI can point to a cloud provider, which react-native-fs cannot read. */
 async function readDocument(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
@@ -35,7 +25,7 @@ async function readDocument(uri: string): Promise<string> {
   });
   if (copy.status === 'error') throw new Error(`Document copy failed: copyError=${copy.copyError}`);
   try {
-    return await readFileText(copy.localUri);
+    return await readFile(copy.localUri, 'utf8');
   } finally {
     await unlink(copy.localUri);
   }
