@@ -24,6 +24,8 @@ interface ToastActions {
 interface ToastState {
   toast: Toast | null;
   activeOutletId: string | undefined;
+  /** The app has one outlet, and each open sheet adds another. */
+  isSheetOpen: boolean;
 }
 
 const [ToastActionsContext, useToast] = createRequiredContext<ToastActions>('ToastProvider');
@@ -59,7 +61,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }),
     [i18n],
   );
-  const state = useMemo(() => ({ toast, activeOutletId: outletIds.at(-1) }), [toast, outletIds]);
+  const state = useMemo(
+    () => ({ toast, activeOutletId: outletIds.at(-1), isSheetOpen: outletIds.length > 1 }),
+    [toast, outletIds],
+  );
 
   return (
     <ToastActionsContext value={actions}>

@@ -51,7 +51,7 @@ test('Acceptance 7: Pending record limit', async ({ server, openPhone }) => {
 
   await openForm(phone);
 
-  await expect(phone.getText('You already have 3 records waiting for review')).toBeVisible();
+  await expect(phone.getText('You already have 3 pending records')).toBeVisible();
   await expect(phone.getButton('Send for validation')).toBeDisabled();
   await expect(createPendingRecord(server, athlete)).rejects.toThrow('too_many_pending_records');
 });

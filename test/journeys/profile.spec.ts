@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sessionRoutes } from '@traction/core/api/sessions';
 import sharp from 'sharp';
 import { expect, test } from '../support/journey';
+import { readStoredText } from '../support/storedText';
 
 test('shares the profile as a 1080×1920 story image', async ({ server, openPhone }) => {
   const phone = await openPhone({ athlete: await server.createAthlete() });
@@ -38,6 +39,20 @@ test('celebrates a badge earned while the phone was offline', async ({ server, o
     },
   });
   await phone.setOffline(false);
+
+  await expect(phone.getText('New badge')).toBeVisible();
+});
+
+test('a celebration waits until the open sheet closes', async ({ server, openPhone }) => {
+  const place = await server.insertPlace();
+  const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.openLink(`places/${place.id}`);
+  await phone.tapButton('Check in');
+  await phone.tapButton('Confirm check-in');
+  await expect.poll(() => readStoredText(phone)).toContain('"badgeCodes":["first_checkin"]');
+  expect(await phone.page.getByText('New badge').count()).toBe(0);
+
+  await phone.tapButton('Close');
 
   await expect(phone.getText('New badge')).toBeVisible();
 });

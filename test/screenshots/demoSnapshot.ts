@@ -11,7 +11,7 @@ import { startTestServer } from '../support/testServer';
 
 /** Seeds a database and a media directory, and leaves both closed so that they can be copied. */
 async function createSnapshot() {
-  const server = await startTestServer();
+  const server = await startTestServer({ hasGazetteer: true });
   const world = await seedDemoData(server);
   await server.runJobs();
   await server.app.close();

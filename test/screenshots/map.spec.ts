@@ -1,11 +1,8 @@
 import { sql } from 'kysely';
-import { test } from '../support/journey';
 import { defineScreenshotTour } from '../support/screenshots';
 
 const PLACES_URL_PATTERN = /\/api\/places(\/nearest)?\?/;
 const MAP_DRAW_DELAY_MS = 1500;
-
-test.use({ hasGazetteer: true });
 
 function insertParksAcrossFrance(db) {
   return sql`

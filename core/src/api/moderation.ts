@@ -59,7 +59,7 @@ export const moderationRoutes = {
 
 export const moderationRefusals = {
   ownSubmission: defineRefusal(403, 'own_submission', {
-    en: 'Another moderator has to decide on your own submission.',
+    en: 'Another moderator has to decide on your own contribution.',
     fr: 'Un autre modérateur doit examiner ta propre contribution.',
   }),
   alreadyDecided: defineRefusal(409, 'already_decided', {

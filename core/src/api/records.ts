@@ -135,7 +135,7 @@ export const recordRoutes = {
 
 export const recordRefusals = {
   tooManyPending: defineRefusal(409, 'too_many_pending_records', {
-    en: `You already have ${MAX_PENDING_RECORDS} records waiting for review. Wait for a decision, or withdraw one.`,
+    en: `You already have ${MAX_PENDING_RECORDS} pending records. Wait for a decision, or withdraw one.`,
     fr: `Tu as déjà ${MAX_PENDING_RECORDS} records en attente. Attends une décision, ou retires-en un.`,
   }),
   holdExceedsVideo: defineRefusal(422, 'hold_exceeds_video', {

@@ -128,8 +128,8 @@ export const sessionRefusals = {
     fr: `Une série compte de 1 à ${MAX_REPS} reps, ou un maintien de 1 à ${MAX_HOLD_SEC} secondes.`,
   }),
   invalidLoad: defineRefusal(422, 'invalid_set_load', {
-    en: `A set takes at most ${MAX_LOAD_KG} kg of load, or ${-MIN_LOAD_KG} kg of assistance.`,
-    fr: `Une série accepte au plus ${MAX_LOAD_KG} kg de lest, ou ${-MIN_LOAD_KG} kg d’assistance.`,
+    en: `A set takes at most ${MAX_LOAD_KG}\u00a0kg of load, or ${-MIN_LOAD_KG}\u00a0kg of assistance.`,
+    fr: `Une série accepte au plus ${MAX_LOAD_KG}\u00a0kg de lest, ou ${-MIN_LOAD_KG}\u00a0kg d’assistance.`,
   }),
   invalidRest: defineRefusal(422, 'invalid_set_rest', {
     en: `A rest lasts from 0 to ${MAX_REST_SEC / 60} minutes.`,

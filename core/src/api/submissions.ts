@@ -32,7 +32,7 @@ export const submissionRoutes = {
 
 export const submissionRefusals = {
   tooManyPending: defineRefusal(409, 'too_many_pending_submissions', {
-    en: 'You have many submissions waiting. Send more once moderators have caught up.',
+    en: 'You have many contributions waiting. Send more once moderators have caught up.',
     fr: 'Tu as beaucoup de contributions en attente. Réessaie quand elles auront été examinées.',
   }),
 };

@@ -47,7 +47,7 @@ export const privacy: LegalTemplate = {
       ],
       [
         'Ta position',
-        'Ta position est envoyée pour trouver les lieux et les événements proches et pour confirmer un check-in. Elle n’est ni conservée ni journalisée\u00a0: un check-in ne garde que le lieu et l’heure. Sans accès à la localisation, notre propre serveur estime ta ville d’après ton adresse IP, que nous ne conservons pas. Les métadonnées de position sont retirées de toutes les photos et vidéos diffusées.',
+        'Ta position est envoyée pour trouver les spots et les événements proches et pour confirmer un check-in. Elle n’est ni conservée ni journalisée\u00a0: un check-in ne garde que le spot et l’heure. Sans accès à la localisation, notre propre serveur estime ta ville d’après ton adresse IP, que nous ne conservons pas. Les métadonnées de position sont retirées de toutes les photos et vidéos diffusées.',
       ],
       [
         'Qui voit quoi',
@@ -59,7 +59,7 @@ export const privacy: LegalTemplate = {
       ],
       [
         'Durée de conservation',
-        'Nous gardons tes données jusqu’à ce que tu les supprimes ou que tu supprimes ton compte. Une vidéo refusée est effacée après 30 jours, et un envoi inutilisé après un jour. Après la suppression, tes avis, lieux et votes d’équipement restent, sans ton nom, et la référence d’un achat reste, sans lien avec toi. Les données supprimées disparaissent de nos sauvegardes à leur renouvellement.',
+        'Nous gardons tes données jusqu’à ce que tu les supprimes ou que tu supprimes ton compte. Une vidéo refusée est effacée après 30 jours, et un envoi inutilisé après un jour. Après la suppression, tes avis, spots et votes d’équipement restent, sans ton nom, et la référence d’un achat reste, sans lien avec toi. Les données supprimées disparaissent de nos sauvegardes à leur renouvellement.',
       ],
       [
         'Tes droits',

@@ -41,11 +41,11 @@ export const terms: LegalTemplate = {
       ],
       [
         'Entraîne-toi prudemment',
-        'Tu t’entraînes sous ta propre responsabilité. Les programmes et les consignes sont des conseils généraux, pas un avis médical. Les lieux et leurs équipements sont décrits par les athlètes et par des données ouvertes\u00a0: vérifie le matériel avant de l’utiliser. Les rencontres sont organisées par les athlètes, pas par nous.',
+        'Tu t’entraînes sous ta propre responsabilité. Les programmes et les consignes sont des conseils généraux, pas un avis médical. Les spots et leurs équipements sont décrits par les athlètes et par des données ouvertes\u00a0: vérifie le matériel avant de l’utiliser. Les rencontres sont organisées par les athlètes, pas par nous.',
       ],
       [
         'Ce que tu publies',
-        'Tu gardes tes droits sur tes avis, photos et vidéos, et tu nous autorises à les stocker, les redimensionner et les afficher dans Traction. Ne publie que ce qui t’appartient, avec l’accord des personnes visibles. Les informations que tu ajoutes sur un lieu peuvent être réutilisées sous licence ODbL.',
+        'Tu gardes tes droits sur tes avis, photos et vidéos, et tu nous autorises à les stocker, les redimensionner et les afficher dans Traction. Ne publie que ce qui t’appartient, avec l’accord des personnes visibles. Les informations que tu ajoutes sur un spot peuvent être réutilisées sous licence ODbL.',
       ],
       [
         'Ce qui n’est pas toléré',

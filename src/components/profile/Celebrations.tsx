@@ -6,6 +6,7 @@ import { useOwnBests } from '../../api/records';
 import { useAccount } from '../../context/AccountContext';
 import { useUser } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
+import { useToastState } from '../../context/ToastContext';
 import { recordStanding } from '../../storage/standing';
 import { MilestoneBanner } from './MilestoneBanner';
 
@@ -18,7 +19,10 @@ export function Celebrations(): ReactElement | null {
   const { haptics } = useServices();
   const badges = useBadges(id).data?.items;
   const bests = useOwnBests().data?.items;
-  const [[milestone], setMilestones] = useState<Milestone[]>([]);
+  const { isSheetOpen } = useToastState();
+  const [milestones, setMilestones] = useState<Milestone[]>([]);
+  // A sheet's scrim would dim the banner, so celebrations wait until it closes.
+  const milestone = isSheetOpen ? undefined : milestones[0];
 
   useEffect(() => {
     if (!badges || !bests) return;

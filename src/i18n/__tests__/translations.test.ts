@@ -16,10 +16,10 @@ test('each French message has the placeholders of its English message', () => {
 });
 
 test.each([
-  ['en', 0, '0 sets'],
-  ['fr', 0, '0 série'],
-  ['fr', 2, '2 séries'],
-  ['fr', 1_000_000, '1\u202f000\u202f000 séries'],
+  ['en', 0, '0\u00a0sets'],
+  ['fr', 0, '0\u00a0série'],
+  ['fr', 2, '2\u00a0séries'],
+  ['fr', 1_000_000, '1\u202f000\u202f000\u00a0séries'],
 ])('%s pluralizes %i as "%s"', (locale, count, expected) => {
   expect(createTranslator(locale).t('common.sets', { count })).toBe(expected);
 });

@@ -23,7 +23,7 @@ const en = {
 const fr: typeof en = {
   title: 'Supprimer ton compte Traction',
   effects:
-    'La suppression efface ton profil, tes séances, records, photos, vidéos, abonnements, réactions et check-ins, et annule tes événements à venir. Tes avis, lieux et votes d’équipement restent, sans ton nom. Elle est définitive.',
+    'La suppression efface ton profil, tes séances, records, photos, vidéos, abonnements, réactions et check-ins, et annule tes événements à venir. Tes avis, spots et votes d’équipement restent, sans ton nom. Elle est définitive.',
   subscription:
     'Elle ne résilie pas Traction Pro\u00a0: résilie-le d’abord dans l’App Store ou sur Google Play.',
   inApp:

@@ -91,7 +91,7 @@ describe('EventFormScreen', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(eventRefusals.startInPast.message.en)).toBeOnTheScreen();
-    expect(screen.queryByText('In the park’s local time.')).toBeNull();
+    expect(screen.queryByText('In the place’s local time.')).toBeNull();
   });
 
   test('asks before discarding an edit', async () => {
