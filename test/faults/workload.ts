@@ -5,9 +5,10 @@ import { createRandom } from '../support/random';
 import { waitUntil } from './waitUntil';
 
 const WRITES_PER_FAULT = 200;
+const WRITES_PER_PROGRESS_LINE = 1000;
 const DATABASE_OUTAGE_MS = 1500;
 
-/** Each fault's `prepare` waits until its target can be hit, so that it strikes during writes. */
+/** Each fault's `prepare` waits for its target to be ready, so that `inject` runs during writes. */
 function listFaults({ servers, worker, proxy }) {
   function defineKill(name, targets) {
     return {
@@ -86,6 +87,8 @@ export async function runWorkload({ cluster, world, writes, ledger, seed }) {
 
   try {
     for (let offset = 0; offset < writes.length; offset += WRITES_PER_FAULT) {
+      if (offset % WRITES_PER_PROGRESS_LINE === 0)
+        console.log(`Queued ${offset} of ${writes.length}`);
       const fault = random.drawItem(faults);
       await fault.prepare?.();
       await network.deliverLateCopies();

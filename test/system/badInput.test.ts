@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -90,4 +91,16 @@ it.each([
     body,
   });
   expect([400, 413, 415]).toContain(response.status);
+});
+
+it.each([
+  ['PUT', '/sessions', { sets: Array(400_000).fill(0) }],
+  ['POST', '/session-imports', { sessions: Array(200).fill({ sets: Array(2000).fill(0) }) }],
+])('%s %s refuses a megabyte of invalid sets without listing each', async (method, path, body) => {
+  const owner = await createScene(server).get('owner');
+  const request = { method, url: `${path}/${randomUUID()}`, body: JSON.stringify(body) };
+  expect(await sendRawRequest(server, owner, request)).toEqual({
+    status: 400,
+    text: expect.not.stringContaining('/sets/0'),
+  });
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -88,7 +89,7 @@ describe('with the database server stopped', () => {
     const deleteAllFiles = vi.spyOn(server.context.adapters.mediaStore, 'deleteAllFiles');
     const enqueueDeletion = () =>
       runWithPool(database.url, pool =>
-        enqueueJob(createDatabase(pool), deleteMediaFilesJob, { mediaId: buildSession().id }),
+        enqueueJob(createDatabase(pool), deleteMediaFilesJob, { mediaId: randomUUID() }),
       );
     const logError = vi.spyOn(server.context.logger, 'error');
     const worker = await startWorker(server.context);

@@ -138,4 +138,8 @@ describe('the address of a caller without an account', () => {
     const second = ['127.0.0.1', '203.0.113.8'];
     expect(await isLimitShared(directServer, first, second)).toBe(true);
   });
+
+  it('is the /64 network for IPv6, where one subscriber holds all of it', async () => {
+    expect(await isLimitShared(server, ['2001:db8::1'], ['2001:db8::2'])).toBe(true);
+  });
 });

@@ -61,6 +61,9 @@ const setInputSchema = z.object({
   restSec: z.number().meta({ minimum: 0, maximum: MAX_REST_SEC }).nullish(),
 });
 
+// Bounds the cost of validation. It exceeds the limit so that `tooManySets` can name that limit.
+const MAX_PARSED_SETS = 4 * MAX_SETS_PER_SESSION;
+
 const sessionInputSchema = z.object({
   planId: referenceSchema.nullish(),
   planDayIndex: z.int().min(0).max(999).nullish(),
@@ -73,7 +76,10 @@ const sessionInputSchema = z.object({
   utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN).nullish(),
   state: sessionSchema.shape.state.default('finished'),
   updatedAt: timeInputSchema.nullish(),
-  sets: z.array(setInputSchema).meta({ minItems: 1, maxItems: MAX_SETS_PER_SESSION }),
+  sets: z
+    .array(setInputSchema)
+    .max(MAX_PARSED_SETS)
+    .meta({ minItems: 1, maxItems: MAX_SETS_PER_SESSION }),
 });
 export type SessionInput = z.output<typeof sessionInputSchema>;
 

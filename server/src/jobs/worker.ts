@@ -24,6 +24,8 @@ function buildRunnerOptions(context: Context): RunnerOptions {
     pgPool: context.pool,
     taskList: Object.fromEntries(tasks),
     noHandleSignals: true,
+    // Without batching, a failure to store a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => context.logger[level === 'warning' ? 'warn' : level](message),
     ),
@@ -34,13 +36,7 @@ function startRunner(context: Context): Promise<Runner> {
   const crontab = JOBS.filter(job => job.cron)
     .map(job => `${job.cron} ${job.name}`)
     .join('\n');
-  return run({
-    ...buildRunnerOptions(context),
-    concurrency: WORKER_CONCURRENCY,
-    crontab,
-    // Without batching, a failure to store a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  });
+  return run({ ...buildRunnerOptions(context), concurrency: WORKER_CONCURRENCY, crontab });
 }
 
 /** Retries until the database answers. Returns null once `signal` is aborted. */

@@ -5,6 +5,8 @@ import { NotFound, S3 } from '@aws-sdk/client-s3';
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
 import type { MediaStore } from './store';
 
+const DEFAULT_TIMEOUT_MS = 60_000;
+
 export interface S3Settings {
   endpoint: string;
   region: string;
@@ -17,12 +19,11 @@ function throwUnavailable(cause: unknown): never {
   throw new RefusalError(commonRefusals.unavailable, { cause });
 }
 
-export function createS3Store({
-  endpoint,
-  region,
-  bucket,
-  ...credentials
-}: S3Settings): MediaStore {
+/** A request fails as unavailable when its connection is silent for `timeoutMs`. */
+export function createS3Store(
+  { endpoint, region, bucket, ...credentials }: S3Settings,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): MediaStore {
   const client = new S3({
     endpoint,
     region,
@@ -30,6 +31,7 @@ export function createS3Store({
     credentials,
     defaultsMode: 'standard',
     forcePathStyle: true,
+    requestHandler: { connectionTimeout: timeoutMs, socketTimeout: timeoutMs },
     // Self-hosted stores do not all accept the SDK's trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',

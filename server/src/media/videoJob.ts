@@ -1,13 +1,16 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { idSchema } from '@traction/core/api/fields';
 import { RefusalError } from '@traction/core/refusal';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
+import { runTransaction } from '../database/transaction';
 import { defineJob, enqueueJob, type Job } from '../jobs/job';
+import { deleteMediaFilesJob } from './cleanup';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 import { ORIGINAL_FILE_NAME } from './upload';
 import { VideoToolError } from './videoTools';
@@ -70,18 +73,24 @@ function storeVariants({ adapters: { mediaStore } }: Context, mediaId: string): 
   });
 }
 
-async function markReady(
-  { db, adapters: { mediaStore } }: Context,
-  mediaId: string,
-): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('videos')
-    .set({ status: 'ready' })
-    .where('mediaId', '=', mediaId)
-    .executeTakeFirst();
-  const wasDeletedDuringTranscode = numUpdatedRows === 0n;
-  if (wasDeletedDuringTranscode) await mediaStore.deleteAllFiles(mediaId);
-  else await mediaStore.deleteFile(mediaId, ORIGINAL_FILE_NAME);
+/** A job of its own, so that a failure cannot leave the original and its position in the store. */
+export const deleteOriginalVideoJob = defineJob({
+  name: 'deleteOriginalVideo',
+  payloadSchema: z.object({ mediaId: idSchema }),
+  run: ({ adapters }, { mediaId }) => adapters.mediaStore.deleteFile(mediaId, ORIGINAL_FILE_NAME),
+});
+
+function markReady(db: Database, mediaId: string): Promise<void> {
+  return runTransaction(db, async transaction => {
+    const { numUpdatedRows } = await transaction
+      .updateTable('videos')
+      .set({ status: 'ready' })
+      .where('mediaId', '=', mediaId)
+      .executeTakeFirst();
+    const wasDeletedDuringTranscode = numUpdatedRows === 0n;
+    const cleanupJob = wasDeletedDuringTranscode ? deleteMediaFilesJob : deleteOriginalVideoJob;
+    await enqueueJob(transaction, cleanupJob, { mediaId });
+  });
 }
 
 /** False for an unavailable store or a missing ffmpeg, which are retried without limit. */
@@ -107,7 +116,7 @@ async function transcodeNextVideo(context: Context): Promise<void> {
   if (!video) return;
   try {
     await storeVariants(context, video.mediaId);
-    await markReady(context, video.mediaId);
+    await markReady(context.db, video.mediaId);
   } catch (error) {
     context.logger.error({ err: error, mediaId: video.mediaId }, 'Video transcode failed');
     if (isCausedByFile(error)) await incrementFailureCount(context.db, video.mediaId);

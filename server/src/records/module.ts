@@ -2,7 +2,7 @@ import { recordRoutes } from '@traction/core/api/records';
 import { skillRoutes } from '@traction/core/api/skills';
 import { SKILLS } from '@traction/core/skills/index';
 import { runTransaction } from '../database/transaction';
-import { transcodeNextVideoJob } from '../media/videoJob';
+import { deleteOriginalVideoJob, transcodeNextVideoJob } from '../media/videoJob';
 import type { Module } from '../module';
 import { listBests } from './bests';
 import { getCategoryBoard, getSkillBoard, listPlaceLeaders } from './boards';
@@ -12,7 +12,7 @@ import { getRecord, listOwnRecords, listPendingRecords } from './records';
 import { submitRecord, withdrawRecord } from './submission';
 
 export const recordsModule: Module = {
-  jobs: [transcodeNextVideoJob, deleteRejectedVideosJob],
+  jobs: [deleteOriginalVideoJob, transcodeNextVideoJob, deleteRejectedVideosJob],
   registerRoutes(router, context) {
     router.add(skillRoutes.listSkills, () => ({ items: SKILLS, nextCursor: null }));
     router.add(skillRoutes.getSkillBoard, ({ caller, params, query }) =>

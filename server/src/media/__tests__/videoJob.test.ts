@@ -121,6 +121,19 @@ test('deletes the original after the transcode', async () => {
   expect(await getStore().getFileSize(mediaId, ORIGINAL_FILE_NAME)).toBeNull();
 });
 
+test('retries a failed deletion of the original', async () => {
+  const { mediaId } = await submitVideoRecord();
+  vi.spyOn(getStore(), 'deleteFile').mockRejectedValueOnce(new Error('Store unavailable'));
+  await server.runJobs();
+
+  await sql`
+    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())
+  `.execute(server.db);
+  await server.runJobs();
+
+  expect(await getStore().getFileSize(mediaId, ORIGINAL_FILE_NAME)).toBeNull();
+});
+
 test('starts no transcode while another is running', async () => {
   await submitVideoRecord();
   await startSuspendedTranscode();
@@ -182,6 +195,7 @@ test('leaves no file when the record is withdrawn mid-transcode', async () => {
   await server.runJobs();
 
   await resumeTranscode();
+  await server.runJobs();
 
   expect(await getStore().getFileSize(mediaId, 'video.mp4')).toBeNull();
 });
