@@ -2,6 +2,7 @@ import { accountRoutes } from '@traction/core/api/accounts';
 import { DAY_MS } from '@traction/core/duration';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { createAthletes, followAthlete } from '../../../../test/support/community';
 import { getTimeFromNow } from '../../../../test/support/contributions';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 
@@ -32,4 +33,18 @@ test('cancels an event that commits while its organizer is being deleted', async
   expect(await server.db.selectFrom('events').select('status').execute()).toEqual([
     { status: 'cancelled' },
   ]);
+});
+
+test('deletes at once several accounts that follow each other', async () => {
+  const athletes = await createAthletes(server, 6);
+  for (const follower of athletes) {
+    for (const followee of athletes)
+      if (followee !== follower) await followAthlete(follower, followee);
+  }
+
+  const responses = await Promise.all(
+    athletes.map(athlete => athlete.send(accountRoutes.deleteAccount)),
+  );
+
+  expect(responses.map(response => response.status)).toEqual(Array(6).fill(204));
 });
