@@ -1,5 +1,6 @@
 import type { Activity, FeedQuery } from '@traction/core/api/feed';
 import type { Page, PageQuery } from '@traction/core/api/page';
+import type { Pool } from 'pg';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import { buildPage, decodeCursor, timeCursorSchema } from '../database/pagination';
@@ -9,7 +10,8 @@ import { toActivityContent } from './activityRow';
 import {
   selectAthletePage,
   selectCommunityPage,
-  selectFriendsPage,
+  selectPageOfFewFollowees,
+  selectPageOfManyFollowees,
   type PageRow,
   type PageValues,
 } from './pageStatements';
@@ -28,6 +30,11 @@ function buildActivityPage(settings: Settings, rows: PageRow[], limit: number): 
     row => ({ ...toActivityContent(settings, row), myReactions: row.myReactions ?? [] }),
     row => [row.createdAt, row.id],
   );
+}
+
+async function selectFriendsPage(pool: Pool, values: PageValues): Promise<PageRow[]> {
+  const rows = await selectPageOfFewFollowees(pool, values);
+  return rows.length > 0 ? rows : selectPageOfManyFollowees(pool, values);
 }
 
 export async function listFeed(

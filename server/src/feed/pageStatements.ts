@@ -66,29 +66,12 @@ export const selectAthletePage = definePageStatement<[...PageValues, authorId: s
   ),
 );
 
-const RECENT_ACTIVITIES = `(
-  select id, user_id, kind, created_at from activities
-  where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
-)`;
+const FOLLOWEE_COUNT = `(select following_count from users where id = ${VIEWER_ID})`;
 
-// `is true` turns the join into a hashed filter, which keeps the scan in index order.
-const TIMELINE_PAGE = buildNewestQuery(
-  RECENT_ACTIVITIES,
-  `(select following_count from users where id = ${VIEWER_ID}) >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}
-  and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
-  and ${HAS_VISIBLE_AUTHOR}`,
-);
-
-/**
- * Two strategies, neither of which depends on the depth of the page or the size of the table.
- * With many followees, a bounded scan of everyone's timeline usually fills the page. Otherwise
- * each followee's newest activity after the cursor is looked up, and only the followees with the
- * newest of those can contribute to the page.
- */
-export const selectFriendsPage = definePageStatement(
-  'selectFriendsPage',
-  `with timeline_page as (${TIMELINE_PAGE}),
-  top_followees as (
+// Looks up each followee's newest activity after the cursor. Only the followees with the newest of
+// those can contribute to the page. The cost depends on neither the page's depth nor the table's size.
+const FOLLOWEE_PAGE = `
+  with top_followees as (
     select users.id, users.whereabouts, users.suspension_reason, newest.created_at as newest_at
     from follows
     join users on users.id = follows.followee_id
@@ -103,17 +86,39 @@ export const selectFriendsPage = definePageStatement(
   page_bound as (
     select case when count(*) = ${ROW_LIMIT} then min(newest_at) else '-infinity' end as oldest_at
     from top_followees
-  ),
-  followee_page as (
-    select activities.id from top_followees as users
-    cross join lateral (${buildNewestQuery(
-      'activities',
-      `activities.user_id = users.id
-      and activities.created_at >= (select oldest_at from page_bound) and ${IS_VISIBLE}`,
-    )}) as activities
-    ${NEWEST_FIRST} limit ${ROW_LIMIT}
   )
+  select activities.id from top_followees as users
+  cross join lateral (${buildNewestQuery(
+    'activities',
+    `activities.user_id = users.id
+    and activities.created_at >= (select oldest_at from page_bound) and ${IS_VISIBLE}`,
+  )}) as activities
+  ${NEWEST_FIRST} limit ${ROW_LIMIT}`;
+
+/** Selects nothing for a viewer with many followees. A statement for both cases is slower to start. */
+export const selectPageOfFewFollowees = definePageStatement(
+  'selectPageOfFewFollowees',
+  `select id from (${FOLLOWEE_PAGE}) as page where ${FOLLOWEE_COUNT} < ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}`,
+);
+
+const RECENT_ACTIVITIES = `(
+  select id, user_id, kind, created_at from activities
+  where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
+)`;
+
+// `is true` turns the join into a hashed filter, which keeps the scan in index order.
+const TIMELINE_PAGE = buildNewestQuery(
+  RECENT_ACTIVITIES,
+  `${FOLLOWEE_COUNT} >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}
+  and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
+  and ${HAS_VISIBLE_AUTHOR}`,
+);
+
+/** With many followees, a bounded scan of everyone's timeline usually fills the page. */
+export const selectPageOfManyFollowees = definePageStatement(
+  'selectPageOfManyFollowees',
+  `with timeline_page as (${TIMELINE_PAGE})
   select id from timeline_page where (select count(*) from timeline_page) = ${ROW_LIMIT}
   union all
-  select id from followee_page where (select count(*) from timeline_page) < ${ROW_LIMIT}`,
+  select id from (${FOLLOWEE_PAGE}) as page where (select count(*) from timeline_page) < ${ROW_LIMIT}`,
 );

@@ -39,6 +39,8 @@ alter table places
     end)
   ) stored;
 create index places_search_name on places (search_name) where status = 'approved';
+create index places_search_town on places ((fold_search_text(town) collate "C"))
+  where status = 'approved';
 -- Every search scans the pending list of a GIN index, so it is kept short.
 create index places_search_words on places using gin (search_words)
   with (gin_pending_list_limit = 256) where status = 'approved';
@@ -120,16 +122,16 @@ as $$
 declare
   completions text[] := array(
     select quote_literal(word) from search_dictionary
-    where word > prefix and word < prefix || U&'\FFFF' order by word limit 20
+    where word >= prefix and word < prefix || U&'\FFFF' order by word limit 20
   );
 begin
   if cardinality(completions) = 20 then
     return array[quote_literal(prefix) || ':*'];
   end if;
-  return completions || quote_literal(prefix);
+  return completions;
 end $$;
 
--- Requires every word of `folded_text`, the last one as a prefix.
+-- Requires every word of `folded_text`, the last one as a prefix. Null when no name can match.
 create function to_search_query(folded_text text, allows_typos boolean) returns tsquery
   language plpgsql stable
 as $$
@@ -145,6 +147,9 @@ begin
     end if;
     if allows_typos then
       terms := terms || array(select quote_literal(find_corrections(words[index])));
+    end if;
+    if terms = '{}' then
+      return null;
     end if;
     clauses := clauses || format('(%s)', array_to_string(terms, ' | '));
   end loop;
@@ -204,7 +209,7 @@ as $$
 begin
   return query
     with sortable as not materialized (
-      select id, status, created_by, search_name, search_words, lat, lon, rating_count, summary
+      select id, status, created_by, search_name, search_words, lat, lon, rating_count, summary, town
       from places
     ),
     preferred as (
@@ -227,7 +232,15 @@ begin
         where status = 'approved' and search_name >= folded_text and search_name < folded_text || U&'\FFFF'
         order by search_name limit 60
       )
+      union all
+      (
+        select * from sortable
+        where status = 'approved'
+          and fold_search_text(town) collate "C" between folded_text and folded_text || U&'\FFFF'
+        order by fold_search_text(town) collate "C" limit 40
+      )
     ),
+    -- The word index reads every match before it returns one, so it is the last resort.
     candidates as (
       table preferred
       union all
@@ -262,6 +275,7 @@ begin
   end if;
   foreach allows_typos in array array[false, true] loop
     query := to_search_query(folded_text, allows_typos);
+    continue when query is null;
     return query
       select town.*, null::json from search_towns(folded_text, query, origin) town
       union all
