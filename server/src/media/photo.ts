@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_PHOTO_PIXELS, mediaRefusals } from '@traction/core/api/media';
 import { RefusalError } from '@traction/core/refusal';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { convertHeic } from './heic';
 import { encodeJpeg, FULL_EDGE_PIXELS } from './jpeg';
@@ -10,13 +11,15 @@ const THUMBNAIL_EDGE_PIXELS = 480;
 
 // Every upload is read once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
+// Converting a 48-megapixel photo takes about 40 MB.
+const limitConversions = pLimit(2);
 
 async function convertPhoto(path: string): Promise<Buffer> {
   const { width, height, compression } = await sharp(path, { limitInputPixels: false }).metadata();
   if (width * height > MAX_PHOTO_PIXELS) throw new RefusalError(mediaRefusals.photoTooLarge);
-  return compression === 'hevc'
-    ? convertHeic(path)
-    : encodeJpeg(sharp(path, { autoOrient: true, failOn: 'truncated' }), FULL_EDGE_PIXELS);
+  if (compression === 'hevc') return convertHeic(path);
+  const image = sharp(path, { autoOrient: true, failOn: 'truncated' });
+  return limitConversions(() => encodeJpeg(image, FULL_EDGE_PIXELS));
 }
 
 async function encodeFullImage(path: string): Promise<Buffer> {
