@@ -4,7 +4,7 @@ import { createAccountStore } from '../../src/storage/store';
 import { createMemoryStorage } from '../app/memoryStorage';
 
 const DROPPED_REPLY_PROBABILITY = 0.04;
-const LATE_COPY_PROBABILITY = 0.05;
+const LATE_COPY_PROBABILITY = 0.15;
 
 /** A load balancer over `servers`, on a network that drops replies and delivers late copies. */
 export function createNetwork(servers, random) {
@@ -38,9 +38,13 @@ export function createNetwork(servers, random) {
       counts.droppedReplies++;
       throw new TypeError('Reply dropped');
     },
-    deliverLateCopies() {
-      counts.lateCopies += heldRequests.length;
-      return Promise.allSettled(heldRequests.splice(0).map(request => forwardRequest(...request)));
+    /** Delivers the newest copies first, so that the others arrive after many later writes. */
+    async deliverLateCopies(maxCount = Infinity) {
+      for (const request of heldRequests.splice(-maxCount)) {
+        counts.lateCopies++;
+        // No phone waits for this reply.
+        await forwardRequest(...request).catch(() => undefined);
+      }
     },
   };
 }

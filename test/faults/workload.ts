@@ -5,6 +5,7 @@ import { createRandom } from '../support/random';
 import { waitUntil } from './waitUntil';
 
 const WRITES_PER_FAULT = 200;
+const LATE_COPIES_PER_FAULT = 5;
 const WRITES_PER_PROGRESS_LINE = 1000;
 const DATABASE_OUTAGE_MS = 1500;
 
@@ -91,7 +92,7 @@ export async function runWorkload({ cluster, world, writes, ledger, seed }) {
         console.log(`Queued ${offset} of ${writes.length}`);
       const fault = random.drawItem(faults);
       await fault.prepare?.();
-      await network.deliverLateCopies();
+      await network.deliverLateCopies(LATE_COPIES_PER_FAULT);
       await Promise.all(writes.slice(offset, offset + WRITES_PER_FAULT).map(phones.sendWrite));
       await waitForBacklog(random.drawInteger(WRITES_PER_FAULT / 4, WRITES_PER_FAULT / 2));
       await fault.inject();
