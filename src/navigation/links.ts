@@ -47,6 +47,11 @@ export function openLink(url: string): void {
   }
 }
 
+/** Opens `url` when the navigator next mounts, which it does after a sign-in. */
+export function deferLink(url: string): void {
+  pendingLink = url;
+}
+
 export function openPendingLink(): void {
   const url = pendingLink;
   pendingLink = null;

@@ -53,6 +53,20 @@ test('a guest is asked to sign in outside the map', async ({ openPhone }) => {
   await expect(phone.getButton('Continue with Apple')).toBeVisible();
 });
 
+test('a guest returns to the open place after signing in', async ({ server, openPhone }) => {
+  await server.insertPlace();
+  const { subject } = await server.createAthlete();
+  const phone = await openPhone({ controls: { login: { subject } } });
+  await phone.tapButton('Look around');
+  await phone.tapButton(/^Test Park/);
+  await phone.tapButton('Check in');
+
+  await phone.tapButton('Sign in');
+  await phone.tapButton('Continue with Google');
+
+  await expect(phone.getButton('Check in')).toBeVisible();
+});
+
 test('a language chosen offline reaches the server after reconnecting', async ({
   server,
   openPhone,

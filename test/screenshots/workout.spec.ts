@@ -177,15 +177,26 @@ defineScreenshotTour('start', async tour => {
 });
 
 defineScreenshotTour('train-here', async ({ server, openPhone, capture, t }) => {
-  const place = await server.insertPlace({ equipment: ['bars'] });
+  // Opened through a merged duplicate and far from the map's view, the place is in no cache.
+  const place = await server.insertPlace({ lat: 43.3, lon: 5.4 });
+  const duplicate = await server.insertPlace({ status: 'rejected', mergedIntoId: place.id });
+  const placeUrlPattern = `**/api/places/${place.id}`;
   const phone = await openPhone({ athlete: await server.createAthlete() });
-  await phone.openLink(`places/${place.id}`);
-  await phone.getButton(t('places.votes.action')).waitFor();
+  await phone.openLink(`places/${duplicate.id}`);
 
-  await server.db.deleteFrom('places').where('id', '=', place.id).execute();
-  // Makes the cached place stale, so that opening the screen requests it again.
-  await phone.page.clock.setSystemTime(Date.now() + HOUR_MS);
+  const stalledRoutes = [];
+  await phone.page.route(placeUrlPattern, route => stalledRoutes.push(route));
   await phone.tapButton(new RegExp(`^${t('places.trainHere')}`));
-  await phone.getText(t('places.unavailable.title')).last().waitFor();
+  await capture(phone, 'loading');
+
+  await phone.setOffline(true);
+  await Promise.all(stalledRoutes.map(route => route.abort()));
+  await phone.getText(t('workout.trainHere.unknownEquipment')).waitFor();
+  await capture(phone, 'offline');
+
+  await phone.page.unrouteAll();
+  await server.db.deleteFrom('places').where('id', 'in', [place.id, duplicate.id]).execute();
+  await phone.setOffline(false);
+  await phone.getText(t('places.unavailable.title')).waitFor();
   await capture(phone, 'error');
 });

@@ -9,7 +9,7 @@ import { TrophyIcon } from '../icons/TrophyIcon';
 import { Column } from '../Layout';
 import { ListGroup, ListRow } from '../ListRow';
 import { Pill } from '../Pill';
-import { PillGroup } from '../places/PillGroup';
+import { PillField } from '../PillField';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { FieldError } from './FieldError';
@@ -28,7 +28,7 @@ export function SkillField({ skill, error, onChange }: Props): ReactElement {
 
   function renderCategory(category: Category): ReactElement {
     return (
-      <PillGroup key={category} role="radiogroup" label={t(`common.categories.${category}`)}>
+      <PillField key={category} role="radiogroup" label={t(`common.categories.${category}`)}>
         {listCategorySkills(category).map(option => (
           <Pill
             key={option.id}
@@ -42,7 +42,7 @@ export function SkillField({ skill, error, onChange }: Props): ReactElement {
             }}
           />
         ))}
-      </PillGroup>
+      </PillField>
     );
   }
 

@@ -8,12 +8,12 @@ import { useDecision } from '../../api/moderation';
 import { useFormatters } from '../../i18n/format';
 import { Banner } from '../Banner';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { EquipmentField } from '../EquipmentField';
 import { CheckIcon } from '../icons/CheckIcon';
 import { CloseIcon } from '../icons/CloseIcon';
 import { WarningIcon } from '../icons/WarningIcon';
-import { EquipmentField } from '../places/FacilityFields';
+import { PillField } from '../PillField';
 import { PhotoTile } from '../places/PhotoTile';
-import { PillGroup } from '../places/PillGroup';
 import { DecisionCard } from './DecisionCard';
 import { DetailField } from './DetailField';
 import { formatAmenities } from './formatAmenities';
@@ -54,9 +54,9 @@ function PendingPlaceCard({ item }: { item: PendingPlace }): ReactElement {
       <DetailField label={t('places.form.address')} value={item.address} />
       <DetailField label={t('moderation.place.mapLink')} value={item.mapLink} />
       <DetailField label={t('places.amenities')} value={formatAmenities(item.place.amenities, t)} />
-      <EquipmentField value={equipment} onChange={setEquipment} />
+      <EquipmentField label={t('places.equipment')} value={equipment} onChange={setEquipment} />
       {item.photos.length > 0 && (
-        <PillGroup label={t('moderation.place.photos')}>
+        <PillField label={t('moderation.place.photos')}>
           {item.photos.map((photo, index) => {
             const isKept = !rejectedPhotoIds.includes(photo.id);
             return (
@@ -76,7 +76,7 @@ function PendingPlaceCard({ item }: { item: PendingPlace }): ReactElement {
               />
             );
           })}
-        </PillGroup>
+        </PillField>
       )}
       <MapPreviewButton subject={item.place} references={item.duplicates} />
       {mergeTarget && (

@@ -8,7 +8,7 @@ import { useValidatedForm } from '../../i18n/useValidatedForm';
 import { Button } from '../Button';
 import { FormSheet } from '../DiscardGuard';
 import { Pill } from '../Pill';
-import { PillGroup } from '../places/PillGroup';
+import { PillField } from '../PillField';
 import { FormTextField } from '../TextField';
 
 const formSchema = z.object({ reason: createTextSchema(1, MAX_REASON_LENGTH) });
@@ -50,7 +50,7 @@ export function ReasonSheet({
         />
       }
     >
-      <PillGroup label={t('moderation.reason.presets')} role="radiogroup">
+      <PillField label={t('moderation.reason.presets')} role="radiogroup">
         {presets.map(preset => (
           <Pill
             key={preset}
@@ -60,7 +60,7 @@ export function ReasonSheet({
             onPress={() => setValue('reason', preset, { shouldValidate: true })}
           />
         ))}
-      </PillGroup>
+      </PillField>
       <FormTextField
         control={control}
         name="reason"

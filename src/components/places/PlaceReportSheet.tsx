@@ -10,8 +10,8 @@ import { useValidatedForm } from '../../i18n/useValidatedForm';
 import { Button } from '../Button';
 import { FormSheet } from '../DiscardGuard';
 import { Pill } from '../Pill';
+import { PillField } from '../PillField';
 import { FormTextField } from '../TextField';
-import { PillGroup } from './PillGroup';
 
 interface Props {
   placeId: string;
@@ -49,7 +49,7 @@ export function PlaceReportSheet({ placeId, onClose }: Props): ReactElement {
         />
       }
     >
-      <PillGroup role="radiogroup" label={t('places.report.kind')}>
+      <PillField role="radiogroup" label={t('places.report.kind')}>
         {REPORT_KINDS.map(kind => (
           <Pill
             key={kind}
@@ -59,7 +59,7 @@ export function PlaceReportSheet({ placeId, onClose }: Props): ReactElement {
             onPress={() => kindField.onChange(kind)}
           />
         ))}
-      </PillGroup>
+      </PillField>
       <FormTextField
         control={control}
         name="note"

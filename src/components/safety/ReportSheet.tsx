@@ -13,7 +13,7 @@ import { useValidatedForm } from '../../i18n/useValidatedForm';
 import { Button } from '../Button';
 import { FormSheet } from '../DiscardGuard';
 import { Pill } from '../Pill';
-import { PillGroup } from '../places/PillGroup';
+import { PillField } from '../PillField';
 import { Text } from '../Text';
 import { FormTextField } from '../TextField';
 
@@ -54,7 +54,7 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
       footer={footer}
     >
       <Text color="quiet">{t('safety.report.message')}</Text>
-      <PillGroup role="radiogroup" label={t('safety.report.category')}>
+      <PillField role="radiogroup" label={t('safety.report.category')}>
         {REPORT_CATEGORIES.map(value => (
           <Pill
             key={value}
@@ -64,7 +64,7 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
             onPress={() => category.onChange(value)}
           />
         ))}
-      </PillGroup>
+      </PillField>
       {fieldState.invalid && (
         <Text role="alert" variant="caption" color="destructive">
           {t('safety.report.categoryRequired')}

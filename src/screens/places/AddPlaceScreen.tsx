@@ -8,8 +8,9 @@ import { useReverseGeocode } from '../../api/map';
 import { usePhotoUploads } from '../../api/photoUploads';
 import { usePlaceSubmission } from '../../api/placeSubmission';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { EquipmentField } from '../../components/EquipmentField';
+import { AmenityField } from '../../components/places/AmenityField';
 import { DuplicateSheet } from '../../components/places/DuplicateSheet';
-import { AmenityField, EquipmentField } from '../../components/places/FacilityFields';
 import { PhotoField } from '../../components/places/PhotoField';
 import { PinField } from '../../components/places/PinField';
 import { UploadFooter } from '../../components/places/UploadFooter';
@@ -121,7 +122,13 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
       <Controller
         control={control}
         name="equipment"
-        render={({ field }) => <EquipmentField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <EquipmentField
+            label={t('places.equipment')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}

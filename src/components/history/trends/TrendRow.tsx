@@ -8,7 +8,7 @@ import { Card } from '../../Card';
 import { Row } from '../../Layout';
 import { Tag } from '../../Tag';
 import { Text } from '../../Text';
-import { SetTags } from '../SetTags';
+import { SetTags } from '../../workout/SetTags';
 
 interface Props {
   entry: TrendEntry;

@@ -14,10 +14,10 @@ import { useTraining } from '../../../context/TrainingContext';
 import { useValidatedForm } from '../../../i18n/useValidatedForm';
 import { Button } from '../../Button';
 import { FormSheet } from '../../DiscardGuard';
+import { EquipmentField } from '../../EquipmentField';
 import { Pill } from '../../Pill';
+import { PillField } from '../../PillField';
 import { FormTextField } from '../../TextField';
-import { EquipmentField } from '../EquipmentField';
-import { PillField } from '../PillField';
 
 const NEW_EXERCISE: ExerciseInput = {
   name: '',

@@ -9,13 +9,13 @@ import { useStartWorkout } from '../../../context/useStartWorkout';
 import { useFormatters } from '../../../i18n/format';
 import { Banner } from '../../Banner';
 import { Button } from '../../Button';
+import { EquipmentField } from '../../EquipmentField';
 import { PlayIcon } from '../../icons/PlayIcon';
 import { Pill } from '../../Pill';
+import { PillField } from '../../PillField';
 import { ScrollScreen } from '../../Screen';
 import { SectionLabel } from '../../SectionLabel';
 import { Skeleton } from '../../Skeleton';
-import { EquipmentField } from '../EquipmentField';
-import { PillField } from '../PillField';
 import { usePlanDays } from '../plans/usePlanDays';
 import { FittedItemCard } from './FittedItemCard';
 

@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { space } from '../../theme';
-import { Column } from '../Layout';
-import { Text } from '../Text';
+import { space } from '../theme';
+import { Column } from './Layout';
+import { Text } from './Text';
 
 interface Props {
   label: string;
   hint?: string;
+  role?: 'group' | 'radiogroup';
   children: ReactNode;
 }
 
 /** A labelled form field whose options are pills. */
-export function PillField({ label, hint, children }: Props): ReactElement {
+export function PillField({ label, hint, role = 'group', children }: Props): ReactElement {
   return (
     <Column $gap={space.x1}>
       <Text variant="captionStrong" color="quiet">
@@ -22,7 +23,7 @@ export function PillField({ label, hint, children }: Props): ReactElement {
           {hint}
         </Text>
       ) : null}
-      <Options role="group" aria-label={label}>
+      <Options role={role} aria-label={label}>
         {children}
       </Options>
     </Column>
