@@ -10,8 +10,8 @@ import { toActivityContent } from './activityRow';
 import {
   selectAthletePage,
   selectCommunityPage,
-  selectPageOfFewFollowees,
-  selectPageOfManyFollowees,
+  selectFolloweePage,
+  selectTimelinePage,
   type PageRow,
   type PageValues,
 } from './pageStatements';
@@ -32,9 +32,16 @@ function buildActivityPage(settings: Settings, rows: PageRow[], limit: number): 
   );
 }
 
+/** The first statement selects nothing for a viewer with many followees, for whom it is the slow one. */
 async function selectFriendsPage(pool: Pool, values: PageValues): Promise<PageRow[]> {
-  const rows = await selectPageOfFewFollowees(pool, values);
-  return rows.length > 0 ? rows : selectPageOfManyFollowees(pool, values);
+  const followeeRows = await selectFolloweePage(pool, [...values, false]);
+  if (followeeRows.length > 0) return followeeRows;
+
+  const [, , , rowLimit] = values;
+  const timelineRows = await selectTimelinePage(pool, values);
+  return timelineRows.length === rowLimit
+    ? timelineRows
+    : selectFolloweePage(pool, [...values, true]);
 }
 
 export async function listFeed(

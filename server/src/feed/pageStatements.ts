@@ -12,6 +12,7 @@ export interface PageRow extends ActivityRow {
 
 const MIN_FOLLOWEES_FOR_TIMELINE_SCAN = 300;
 const MAX_TIMELINE_SCAN_ROWS = 12_000;
+const SAMPLES_PER_FOLLOWEE = 2;
 
 // Subqueries hide the values from the planner. It then keeps one generic plan instead of planning
 // each request, which takes longer than running it.
@@ -28,12 +29,18 @@ const HAS_VISIBLE_AUTHOR = `(select ${IS_VISIBLE} from users where users.id = ac
 function buildNewestQuery(source: string, condition: string): string {
   return `
     select * from (
-      select activities.id, activities.created_at from ${source} as activities
+      select * from ${source} as activities
       where ${IS_AFTER_CURSOR} and ${condition}
       ${NEWEST_FIRST} limit ${MAX_PAGE_SIZE + 1}
     ) as activities
     ${NEWEST_FIRST} limit ${ROW_LIMIT}`;
 }
+
+const CARD_COLUMNS = `${buildActivityColumns(buildPlaceCondition(VIEWER_ID))},
+  case when activities.fire_count + activities.clap_count + activities.strong_count > 0 then (
+    select json_agg(type) from reactions
+    where reactions.activity_id = activities.id and reactions.user_id = ${VIEWER_ID}
+  ) end as "myReactions"`;
 
 /** Loads the cards of the activities whose ids `idQuery` selects. */
 function definePageStatement<Values extends unknown[] = PageValues>(
@@ -42,12 +49,7 @@ function definePageStatement<Values extends unknown[] = PageValues>(
 ): Statement<Values, PageRow> {
   return defineStatement(
     name,
-    `select ${buildActivityColumns(buildPlaceCondition(VIEWER_ID))},
-      case when activities.fire_count + activities.clap_count + activities.strong_count > 0 then (
-        select json_agg(type) from reactions
-        where reactions.activity_id = activities.id and reactions.user_id = ${VIEWER_ID}
-      ) end as "myReactions"
-    from activities join users on users.id = activities.user_id
+    `select ${CARD_COLUMNS} from activities join users on users.id = activities.user_id
     where activities.id = any(array(select id from (${idQuery}) as page))
     ${NEWEST_FIRST}`,
   );
@@ -66,39 +68,44 @@ export const selectAthletePage = definePageStatement<[...PageValues, authorId: s
   ),
 );
 
-const FOLLOWEE_COUNT = `(select following_count from users where id = ${VIEWER_ID})`;
+const HAS_MANY_FOLLOWEES = `
+  (select following_count from users where id = ${VIEWER_ID}) >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}`;
 
-// Looks up each followee's newest activity after the cursor. Only the followees with the newest of
-// those can contribute to the page. The cost depends on neither the page's depth nor the table's size.
-const FOLLOWEE_PAGE = `
-  with top_followees as (
-    select users.id, users.whereabouts, users.suspension_reason, newest.created_at as newest_at
+/**
+ * Samples each followee's newest activities after the cursor. The newest samples tell which
+ * followees can be on the page, and how far back it can reach, so the cost depends on neither the
+ * page's depth nor the table's size.
+ */
+export const selectFolloweePage = defineStatement<
+  [...PageValues, allowsManyFollowees: boolean],
+  PageRow
+>(
+  'selectFolloweePage',
+  `with samples as (
+    select users.id, display_name, xp, avatar_media_id, pro_expires_at, whereabouts, suspension_reason,
+      sampled_at
     from follows
     join users on users.id = follows.followee_id
     cross join lateral (
-      select activities.id, activities.created_at from activities
+      select activities.id as activity_id, activities.created_at as sampled_at from activities
       where activities.user_id = users.id and ${IS_AFTER_CURSOR} and ${IS_VISIBLE}
-      ${NEWEST_FIRST} limit 1
+      ${NEWEST_FIRST} limit ${SAMPLES_PER_FOLLOWEE}
     ) as newest
-    where follows.follower_id = ${VIEWER_ID}
-    order by newest.created_at desc, newest.id desc limit ${ROW_LIMIT}
+    where follows.follower_id = ${VIEWER_ID} and (select $5::boolean or not ${HAS_MANY_FOLLOWEES})
+    order by sampled_at desc, activity_id desc limit ${ROW_LIMIT}
   ),
   page_bound as (
-    select case when count(*) = ${ROW_LIMIT} then min(newest_at) else '-infinity' end as oldest_at
-    from top_followees
+    select case when count(*) = ${ROW_LIMIT} then min(sampled_at) else '-infinity' end as oldest_at
+    from samples
   )
-  select activities.id from top_followees as users
+  select ${CARD_COLUMNS}
+  from (select distinct on (id) * from samples) as users
   cross join lateral (${buildNewestQuery(
     'activities',
     `activities.user_id = users.id
     and activities.created_at >= (select oldest_at from page_bound) and ${IS_VISIBLE}`,
   )}) as activities
-  ${NEWEST_FIRST} limit ${ROW_LIMIT}`;
-
-/** Selects nothing for a viewer with many followees. A statement for both cases is slower to start. */
-export const selectPageOfFewFollowees = definePageStatement(
-  'selectPageOfFewFollowees',
-  `select id from (${FOLLOWEE_PAGE}) as page where ${FOLLOWEE_COUNT} < ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}`,
+  ${NEWEST_FIRST} limit ${ROW_LIMIT}`,
 );
 
 const RECENT_ACTIVITIES = `(
@@ -106,19 +113,14 @@ const RECENT_ACTIVITIES = `(
   where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
 )`;
 
-// `is true` turns the join into a hashed filter, which keeps the scan in index order.
-const TIMELINE_PAGE = buildNewestQuery(
-  RECENT_ACTIVITIES,
-  `${FOLLOWEE_COUNT} >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}
-  and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
-  and ${HAS_VISIBLE_AUTHOR}`,
-);
-
-/** With many followees, a bounded scan of everyone's timeline usually fills the page. */
-export const selectPageOfManyFollowees = definePageStatement(
-  'selectPageOfManyFollowees',
-  `with timeline_page as (${TIMELINE_PAGE})
-  select id from timeline_page where (select count(*) from timeline_page) = ${ROW_LIMIT}
-  union all
-  select id from (${FOLLOWEE_PAGE}) as page where (select count(*) from timeline_page) < ${ROW_LIMIT}`,
+/** A bounded scan of everyone's timeline, which usually fills the page of a viewer with many followees. */
+export const selectTimelinePage = definePageStatement(
+  'selectTimelinePage',
+  // `is true` turns the join into a hashed filter, which keeps the scan in index order.
+  buildNewestQuery(
+    RECENT_ACTIVITIES,
+    `${HAS_MANY_FOLLOWEES}
+    and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
+    and ${HAS_VISIBLE_AUTHOR}`,
+  ),
 );

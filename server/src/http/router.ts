@@ -3,7 +3,7 @@ import type { Locale } from '@traction/core/locale';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { assertAccess, getRequestLocale } from '../auth/access';
 import type { Caller, Viewer } from '../auth/caller';
-import type { JsonText } from '../database/statement';
+import type { JsonText } from '../database/jsonReader';
 import type { Settings } from '../settings';
 
 type CallerFor<A extends Access> = A extends 'public'
@@ -56,6 +56,12 @@ function buildRouteOptions(route: Route, settings: Settings): Omit<RouteOptions,
   };
 }
 
+/** Encodes once: the compressor, Fastify and Node would each scan a string for its byte length. */
+function encodeJsonText(reply: FastifyReply, json: string): Buffer {
+  reply.type('application/json; charset=utf-8');
+  return Buffer.from(json);
+}
+
 export function createRouter(app: FastifyInstance, settings: Settings): Router {
   const routes: Route[] = [];
 
@@ -71,7 +77,7 @@ export function createRouter(app: FastifyInstance, settings: Settings): Router {
         const input = { params, query, body, caller, locale, request, reply } as HandlerInput<R>;
         const response = await handler(input);
         if (reply.sent || reply.raw.destroyed) return reply.hijack();
-        if (typeof response === 'string') reply.type('application/json; charset=utf-8');
+        if (typeof response === 'string') return encodeJsonText(reply, response);
         return route.response ? response : reply.code(204).send();
       },
     });

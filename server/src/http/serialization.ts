@@ -15,7 +15,9 @@ function createSerializer(schema: z.ZodType): Serializer {
 }
 
 export function configureSerialization(app: FastifyInstance): void {
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>(route =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
   app.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
 
   // Many HTTP clients send the JSON content type on requests that have no body.

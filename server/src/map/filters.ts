@@ -1,32 +1,37 @@
 import type { PlaceFilters } from '@traction/core/api/map';
-import { encodeAmenityMask, encodeEquipmentMask, type PlaceType } from '@traction/core/equipment';
+import { encodeAmenityMask, encodeEquipmentMask } from '@traction/core/equipment';
 import { hasProFilter } from '@traction/core/placeFilters';
 import { assertPro, type Viewer } from '../auth/caller';
 
-/** Parameters $1 to $6 of every filtered statement. */
-type FilterValues = [
-  equipmentMask: number,
-  amenityMask: number,
-  type: PlaceType | null,
-  isVerified: boolean,
-  hasPhotos: boolean,
-  minRating: number,
-];
+export const FILTER_PARAMETER_TYPES = {
+  equipment: 'integer',
+  amenities: 'integer',
+  type: 'place_type',
+  isVerified: 'boolean',
+  hasPhotos: 'boolean',
+  minRating: 'float8',
+  viewerId: 'uuid',
+};
 
-/** The first two arguments of the functions in 0004_viewport.sql. */
-export const FILTER_ARGUMENTS_SQL = 'to_facets($1, $2, $3, $4, $5, $6), $6';
+/** The first three arguments of the functions in 0004_viewport.sql. */
+export const FILTER_ARGUMENTS_SQL = `
+  to_facets(equipment, amenities, type, "isVerified", "hasPhotos", "minRating"), "minRating", "viewerId"`;
 
 export function assertCanFilter(viewer: Viewer, filters: PlaceFilters): void {
   if (hasProFilter(filters)) assertPro(viewer);
 }
 
-export function toFilterValues(filters: PlaceFilters): FilterValues {
-  return [
-    encodeEquipmentMask(filters.equipment ?? []),
-    encodeAmenityMask(filters.amenities ?? []),
-    filters.type ?? null,
-    filters.verified ?? false,
-    filters.hasPhotos ?? false,
-    filters.minRating ?? 0,
-  ];
+export function buildFilterArguments(
+  viewerId: string | null,
+  filters: PlaceFilters,
+): Record<keyof typeof FILTER_PARAMETER_TYPES, unknown> {
+  return {
+    equipment: encodeEquipmentMask(filters.equipment ?? []),
+    amenities: encodeAmenityMask(filters.amenities ?? []),
+    type: filters.type ?? null,
+    isVerified: filters.verified ?? false,
+    hasPhotos: filters.hasPhotos ?? false,
+    minRating: filters.minRating ?? 0,
+    viewerId,
+  };
 }

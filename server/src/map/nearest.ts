@@ -5,26 +5,37 @@ import {
   type PlaceSummary,
 } from '@traction/core/api/map';
 import type { Page } from '@traction/core/api/page';
-import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
-import { selectJson, type JsonQuery, type JsonText } from '../database/statement';
-import { assertCanFilter, FILTER_ARGUMENTS_SQL, toFilterValues } from './filters';
+import type { JsonArguments, JsonReader, JsonText } from '../database/jsonReader';
+import {
+  assertCanFilter,
+  buildFilterArguments,
+  FILTER_ARGUMENTS_SQL,
+  FILTER_PARAMETER_TYPES,
+} from './filters';
 
-const NEAREST_SQL = `
-  get_nearest_places(
-    ${FILTER_ARGUMENTS_SQL}, $7, $8, $9, ${NEAREST_PLACE_COUNT}, ${NEAREST_RADIUS_METERS}
-  )`;
+export const nearestExpression = {
+  name: 'nearest',
+  parameterTypes: { ...FILTER_PARAMETER_TYPES, lat: 'float8', lon: 'float8' },
+  sql: `get_nearest_places(
+    ${FILTER_ARGUMENTS_SQL}, lat, lon, ${NEAREST_PLACE_COUNT}, ${NEAREST_RADIUS_METERS}
+  )`,
+};
 
-export function buildNearestQuery(viewerId: string | null, query: NearestQuery): JsonQuery {
-  const values = [...toFilterValues(query), viewerId, query.lat, query.lon];
-  return { name: 'map_nearest', expression: NEAREST_SQL, values };
+export type NearestReader = JsonReader<typeof nearestExpression, Page<PlaceSummary>>;
+
+export function buildNearestArguments(
+  viewerId: string | null,
+  query: NearestQuery,
+): JsonArguments<typeof nearestExpression> {
+  return { lat: query.lat, lon: query.lon, ...buildFilterArguments(viewerId, query) };
 }
 
 export function listNearestPlaces(
-  pool: Pool,
+  readNearest: NearestReader,
   viewer: Viewer,
   query: NearestQuery,
 ): Promise<JsonText<Page<PlaceSummary>>> {
   assertCanFilter(viewer, query);
-  return selectJson(pool, buildNearestQuery(viewer.userId, query));
+  return readNearest(buildNearestArguments(viewer.userId, query));
 }

@@ -2,16 +2,36 @@ import type { MapContent, ViewportQuery } from '@traction/core/api/map';
 import type { BoundingBox } from '@traction/core/geo';
 import { normalizeBounds } from '@traction/core/mapGeometry';
 import { MIN_RATING_OPTIONS } from '@traction/core/placeFilters';
-import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
-import { selectJson, type JsonQuery, type JsonText } from '../database/statement';
-import { assertCanFilter, FILTER_ARGUMENTS_SQL, toFilterValues } from './filters';
+import type { JsonArguments, JsonReader, JsonText } from '../database/jsonReader';
+import {
+  assertCanFilter,
+  buildFilterArguments,
+  FILTER_ARGUMENTS_SQL,
+  FILTER_PARAMETER_TYPES,
+} from './filters';
 import { chooseClusterLevel, countCells, listColumns, MAX_STORED_LEVEL } from './grid';
 
-const VIEWPORT_SQL = `
-  get_map_content(
-    ${FILTER_ARGUMENTS_SQL}, $7, to_boxes($8, $9, $10, $11), $12, $13, $14, $15
-  )`;
+export const viewportExpression = {
+  name: 'viewport',
+  parameterTypes: {
+    ...FILTER_PARAMETER_TYPES,
+    west: 'float8',
+    south: 'float8',
+    east: 'float8',
+    north: 'float8',
+    readsStoredCells: 'boolean',
+    level: 'integer',
+    columns: 'integer[]',
+    maxPinCount: 'integer',
+  },
+  sql: `get_map_content(
+    ${FILTER_ARGUMENTS_SQL}, to_boxes(west, south, east, north),
+    "readsStoredCells", level, columns, "maxPinCount"
+  )`,
+};
+
+export type ViewportReader = JsonReader<typeof viewportExpression, MapContent>;
 
 // Stored cells are counted whole. With fewer than this, most of their area is outside the box.
 const MIN_STORED_CELL_COUNT = 12;
@@ -31,30 +51,28 @@ export function chooseStoredLevel(bounds: BoundingBox, query: ViewportQuery): nu
   return level <= maxLevel ? level : null;
 }
 
-export function buildViewportQuery(viewerId: string | null, query: ViewportQuery): JsonQuery {
+export function buildViewportArguments(
+  viewerId: string | null,
+  query: ViewportQuery,
+): JsonArguments<typeof viewportExpression> {
   const [west, south, east, north] = query.bbox;
   const bounds = normalizeBounds({ west, south, east, north });
   const storedLevel = chooseStoredLevel(bounds, query);
-  const values = [
-    ...toFilterValues(query),
-    viewerId,
-    bounds.west,
-    bounds.south,
-    bounds.east,
-    bounds.north,
-    storedLevel !== null,
-    storedLevel ?? chooseClusterLevel(bounds, query.zoom),
-    listColumns(bounds, storedLevel ?? MAX_STORED_LEVEL),
-    getMaxPinCount(query.zoom),
-  ];
-  return { name: 'map_viewport', expression: VIEWPORT_SQL, values };
+  return {
+    readsStoredCells: storedLevel !== null,
+    level: storedLevel ?? chooseClusterLevel(bounds, query.zoom),
+    columns: listColumns(bounds, storedLevel ?? MAX_STORED_LEVEL),
+    maxPinCount: getMaxPinCount(query.zoom),
+    ...bounds,
+    ...buildFilterArguments(viewerId, query),
+  };
 }
 
 export function getViewport(
-  pool: Pool,
+  readViewport: ViewportReader,
   viewer: Viewer,
   query: ViewportQuery,
 ): Promise<JsonText<MapContent>> {
   assertCanFilter(viewer, query);
-  return selectJson(pool, buildViewportQuery(viewer.userId, query));
+  return readViewport(buildViewportArguments(viewer.userId, query));
 }
