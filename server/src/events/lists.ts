@@ -52,7 +52,7 @@ export function listNearbyEvents(
   { lat, lon, ...page }: PageQuery & Coordinates,
 ): Promise<Page<EventSummary>> {
   const isNearby = sql<boolean>`places.status = 'approved' and st_dwithin(
-    to_geography(places.lat, places.lon),
+    to_geography(events.place_lat, events.place_lon),
     to_geography(${lat}, ${lon}),
     ${NEARBY_EVENT_RADIUS_METERS},
     use_spheroid => false

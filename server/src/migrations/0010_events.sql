@@ -3,6 +3,9 @@ create type event_status as enum ('scheduled', 'cancelled');
 create table events (
   id uuid primary key default gen_random_uuid(),
   place_id uuid not null references places on delete cascade,
+  -- Copied from the place by triggers, so that nearby events are found without reading places.
+  place_lat double precision,
+  place_lon double precision,
   organizer_id uuid references users on delete set null,
   title text not null check (char_length(title) between 1 and 80),
   description text not null default '' check (char_length(description) <= 500),
@@ -19,8 +22,30 @@ create table events (
 );
 create index events_starts_at on events (starts_at, id);
 create index events_place_id on events (place_id, starts_at);
+create index events_geography on events using gist (to_geography(place_lat, place_lon));
 create index events_organizer_id on events (organizer_id);
 create index events_reminder_due_at on events (reminder_due_at) where reminder_due_at is not null;
+
+create function copy_place_position() returns trigger language plpgsql as $$
+begin
+  -- The lock makes a concurrent move of the place wait until it can see this event.
+  select lat, lon into new.place_lat, new.place_lon from places where id = new.place_id for share;
+  return new;
+end $$;
+
+create trigger events_copy_place_position
+  before insert or update of place_id on events
+  for each row execute function copy_place_position();
+
+create function update_event_positions() returns trigger language plpgsql as $$
+begin
+  update events set place_lat = new.lat, place_lon = new.lon where place_id = new.id;
+  return null;
+end $$;
+
+create trigger places_update_event_positions
+  after update of lat, lon on places
+  for each row execute function update_event_positions();
 
 create table event_attendees (
   event_id uuid not null references events on delete cascade,

@@ -27,6 +27,15 @@ test('lists the events within 50 km', async () => {
   expect(await listNearbyTitles(organizer)).toEqual(['Inside']);
 });
 
+test('finds an event at the new position of a place that was moved', async () => {
+  const place = await server.insertPlace(offsetNorth(PARIS, 90_000));
+  const { organizer } = await createTestEvent(server, { title: 'Moved', placeId: place.id });
+
+  await server.db.updateTable('places').set(PARIS).where('id', '=', place.id).execute();
+
+  expect(await listNearbyTitles(organizer)).toEqual(['Moved']);
+});
+
 test('finds an event across the antimeridian', async () => {
   const { organizer } = await createEventAt({ lat: -16.8, lon: -179.95 }, 'Taveuni');
 
