@@ -60,7 +60,7 @@ export const ENDURANCE_SKILLS: Skill[] = [
   },
   {
     id: 'toes-to-bar',
-    name: { en: 'Toes to bar', fr: 'Toes-to-bar' },
+    name: { en: 'Toes-to-bar', fr: 'Toes-to-bar' },
     category: 'Endurance',
     unit: 'reps',
     tierThresholds: [3, 10, 16, 26],

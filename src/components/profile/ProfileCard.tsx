@@ -29,7 +29,7 @@ export function ProfileCard({ athlete, tags, children }: Props): ReactElement {
       <Row $gap={space.x4}>
         <Avatar athlete={athlete} size={72} />
         <Column $fill $gap={space.x1}>
-          <AthleteName athlete={athlete} variant="heading" numberOfLines={3} />
+          <AthleteName athlete={athlete} variant="heading" numberOfLines={5} />
           <Text variant="caption" color="quiet">
             {t('profile.memberSince', { date: formatDate(athlete.createdAt, 'monthYear') })}
           </Text>

@@ -74,7 +74,7 @@ export const events = {
     newTitle: 'New event',
     publish: 'Publish event',
     title: 'Title',
-    titlePlaceholder: 'Sunday muscle-up session',
+    titlePlaceholder: 'Sunday muscle-up workout',
     place: 'Where',
     choosePlace: 'Choose a place',
     placeRequired: 'Choose where you meet.',

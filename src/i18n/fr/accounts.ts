@@ -44,7 +44,7 @@ export const accounts: Translation<typeof english> = {
     goals: 'Tes objectifs',
     levels: {
       beginner: 'Je vise mes premières tractions',
-      intermediate: 'Je passe 8 tractions et 12 dips',
+      intermediate: 'Je passe 8\u00a0tractions et 12\u00a0dips',
       advanced: 'J’ai le muscle-up, je vise le front lever',
     },
     goalHints: {

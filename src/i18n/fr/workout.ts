@@ -108,7 +108,7 @@ export const workout: Translation<typeof english> = {
   summary: {
     eyebrow: 'Séance terminée',
     duration: 'Durée',
-    loadVolume: 'Volume lesté',
+    loadVolume: 'Lest cumulé',
     bests: 'Records perso',
     earned: '+{{count}}\u00a0XP',
   },
