@@ -5,9 +5,6 @@ import { MONTREAL } from '../support/events';
 import { defineScreenshotTour } from '../support/screenshots';
 import { PARIS } from '../support/testServer';
 
-// The tour's database has no gazetteer, so every place is in UTC.
-const PHONE_OPTIONS = { timezoneId: 'UTC' };
-
 async function captureEventStates(phone, events, { capture, t }) {
   const [openEvent, fullEvent, joinedEvent, ownEvent] = events;
   await phone.openLink(`events/${openEvent.id}`);
@@ -99,7 +96,7 @@ defineScreenshotTour('events', async tour => {
   const { items: events } = await world.athlete.call(eventRoutes.listNearbyEvents, {
     query: PARIS,
   });
-  const phone = await openPhone({ athlete: world.athlete, ...PHONE_OPTIONS });
+  const phone = await openPhone({ athlete: world.athlete });
 
   await phone.openLink('feed?segment=events');
   await phone.getText(events[0].title).waitFor();
@@ -119,8 +116,5 @@ defineScreenshotTour('events', async tour => {
   await captureInbox(phone, events, tour);
 
   const athlete = await server.createAthlete();
-  await captureEmptyStates(
-    await openPhone({ athlete, controls: { position: MONTREAL }, ...PHONE_OPTIONS }),
-    tour,
-  );
+  await captureEmptyStates(await openPhone({ athlete, controls: { position: MONTREAL } }), tour);
 });

@@ -127,6 +127,7 @@ defineScreenshotTour('add-place', async ({ server, world, openPhone, capture, t 
 
 defineScreenshotTour('place-states', async ({ server, world, openPhone, capture, t }) => {
   const phone = await openPhone({ athlete: await server.createAthlete() });
+  await phone.getText(world.homePark.name).waitFor();
   for (const path of ['submissions', 'favorites']) {
     await phone.openLink(path);
     await phone.getText(t(`places.${path}.emptyTitle`)).waitFor();
