@@ -11,7 +11,7 @@ export interface ScreenOptions {
 
 /** The screens of one area, by route name. */
 export type ScreenRegistry<AreaParams> = {
-  [Name in keyof AreaParams & keyof StackParams]?: ScreenOptions & {
+  [Name in keyof AreaParams & keyof StackParams]: ScreenOptions & {
     component: ComponentType<ScreenProps<Name>>;
   };
 };

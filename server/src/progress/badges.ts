@@ -78,11 +78,19 @@ export async function listBadges(
     .execute();
   if (rows.length === 0) throw new RefusalError(commonRefusals.notFound);
 
-  const isOwner = caller.userId === userId;
-  const values = isOwner ? await measureAllSubjects(db, userId) : {};
+  if (caller.userId !== userId) {
+    const earnedStatuses = BADGES.flatMap(({ code, target }) => {
+      const at = rows.find(row => row.code === code)?.at;
+      // Only the day: the time of a check-in badge is the time of a check-in.
+      return at ? [{ code, progress: target, at: `${at.slice(0, 10)}T12:00:00.000Z` }] : [];
+    });
+    return { items: earnedStatuses, nextCursor: null };
+  }
+
+  const values = await measureAllSubjects(db, userId);
   const statuses = BADGES.map(({ code, metric, target }) => {
     const at = rows.find(row => row.code === code)?.at ?? null;
     return { code, at, progress: at ? target : Math.min(target, values[metric] ?? 0) };
   });
-  return { items: statuses.filter(status => isOwner || status.at), nextCursor: null };
+  return { items: statuses, nextCursor: null };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { badgeRoutes } from '@traction/core/api/badges';
+import { checkInRoutes } from '@traction/core/api/checkIns';
 import { expect, test } from 'vitest';
 import { blockAthlete, postWorkout } from '../../../../test/support/community';
 import { createAttendee, createTestEvent } from '../../../../test/support/events';
@@ -7,7 +8,6 @@ import { createValidatedRecord, revokeRecord } from '../../../../test/support/re
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { PARIS } from '../../../../test/support/testServer';
 
-const CHECK_IN_ROUTE = { method: 'POST', path: '/places/:id/check-ins' };
 const DIAMOND_RECORD = { skillId: 'front-lever', value: 30 };
 
 const server = setUpTestServer();
@@ -20,7 +20,7 @@ async function getBadge(athlete, code, viewer = athlete) {
 async function checkInAtNewParks(athlete, parkCount) {
   for (let index = 0; index < parkCount; index++) {
     const { id } = await server.insertPlace();
-    await athlete.call(CHECK_IN_ROUTE, {
+    await athlete.call(checkInRoutes.createCheckIn, {
       params: { id },
       body: { id: randomUUID(), ...PARIS, at: new Date().toISOString() },
     });
@@ -77,4 +77,13 @@ test('a blocked athlete sees no badges', async () => {
   expect((await blocked.send(badgeRoutes.listBadges, { params: { id: athlete.id } })).status).toBe(
     404,
   );
+});
+
+test('another athlete does not see the time of a check-in badge', async () => {
+  const athlete = await server.createAthlete();
+  await checkInAtNewParks(athlete, 1);
+
+  const badge = await getBadge(athlete, 'first_checkin', await server.createAthlete());
+
+  expect(badge.at).toMatch(/T12:00:00.000Z$/);
 });
