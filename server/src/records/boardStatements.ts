@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
-import { defineStatement } from '../database/statement';
+import { defineJsonRowsStatement } from '../database/statement';
 import type { AthleteRow } from '../users/athlete';
 
 /** The sort key of a board entry. */
@@ -22,11 +22,11 @@ const IS_AFTER_KEY = `(${SORT_KEY}) > (-$4::integer, $5::timestamptz, $6::uuid)`
 const ENTRY_COLUMNS = 'user_id, score, achieved_at, record_id';
 
 // "limit 1" keeps the join an index lookup per row, even where the planner would scan a small
-// users table. achieved_at is sent as ISO text, which the driver does not have to parse.
+// users table.
 function joinAthletes(entriesSql: string): string {
   return `
     select entry.is_own as "isOwnEntry", entry.rank, entry.score, entry.record_id as "recordId",
-      entry.user_id as "athleteId", to_json(entry.achieved_at) #>> '{}' as "achievedAt",
+      entry.user_id as "athleteId", entry.achieved_at as "achievedAt",
       users.display_name as "displayName", users.avatar_media_id as "avatarMediaId",
       users.pro_expires_at as "proExpiresAt", users.xp,
       users.suspension_reason is not null
@@ -49,7 +49,10 @@ function rankEntries(entriesSql: string): string {
 }
 
 // The constant inner limit bounds the estimated cost, so PostgreSQL reuses one generic plan.
-export const selectGlobalBoard = defineStatement<[...BoardValues, rankOffset: number], BoardRow>(
+export const selectGlobalBoard = defineJsonRowsStatement<
+  [...BoardValues, rankOffset: number],
+  BoardRow
+>(
   'selectGlobalBoard',
   joinAthletes(`
     (
@@ -81,7 +84,7 @@ export const selectGlobalBoard = defineStatement<[...BoardValues, rankOffset: nu
     where user_id = $1 and board = $2`),
 );
 
-export const selectFriendsBoard = defineStatement<BoardValues, BoardRow>(
+export const selectFriendsBoard = defineJsonRowsStatement<BoardValues, BoardRow>(
   'selectFriendsBoard',
   joinAthletes(
     rankEntries(`
@@ -91,7 +94,10 @@ export const selectFriendsBoard = defineStatement<BoardValues, BoardRow>(
   ),
 );
 
-export const selectPlaceBoard = defineStatement<[...BoardValues, placeId: string], BoardRow>(
+export const selectPlaceBoard = defineJsonRowsStatement<
+  [...BoardValues, placeId: string],
+  BoardRow
+>(
   'selectPlaceBoard',
   joinAthletes(
     rankEntries(`
@@ -102,7 +108,7 @@ export const selectPlaceBoard = defineStatement<[...BoardValues, placeId: string
 );
 
 /** Selects the first entry of each skill's board at a place. */
-export const selectPlaceLeaders = defineStatement<
+export const selectPlaceLeaders = defineJsonRowsStatement<
   [viewerId: string, placeId: string],
   BoardRow & { skillId: string; athleteCount: number }
 >(
