@@ -109,7 +109,7 @@ begin
     end if;
 
     select
-      string_agg(summary::text, ',') filter (where point(lon, lat) <@ any (boxes)),
+      string_agg(summary::text, ','),
       string_agg(concat(
         '{"lat":', round(center_lat * 1e6) / 1e6, ',"lon":', round(center_lon * 1e6) / 1e6,
         ',"count":', match_count, '}'
@@ -117,8 +117,9 @@ begin
     into pins, clusters
     from unnest(cells)
     left join lateral (
-      select summary, lat, lon from places
+      select summary from places
       where is_pin and status = 'approved' and point(lon, lat) <@ to_cell_box(cell_level, x, y)
+        and point(lon, lat) <@ any (boxes)
         and matches_filters(facets, rating_avg, required_facets, min_rating)
         and to_grid_x(lon) >> cell_shift = x and to_grid_y(lat) >> cell_shift = y
       limit 1

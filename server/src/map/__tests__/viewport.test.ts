@@ -103,6 +103,18 @@ test.each([STREET_VIEW, COUNTRY_VIEW])(
   },
 );
 
+test('shows a lone pin beside a cluster when its cell has other places outside the box', async () => {
+  await sql`
+    insert into places (type, name, lat, lon, status)
+    select 'park', 'Clustered', 48.86, 2.345, 'approved' from generate_series(1, 200)`.execute(
+    server.db,
+  );
+  await server.insertPlace({ name: 'Outside', lon: 2.3601 });
+  await server.insertPlace({ name: 'Inside', lon: 2.3599 });
+
+  expect(await listPinNames(STREET_VIEW)).toEqual(['Inside']);
+});
+
 test('serves a guest', async () => {
   await server.insertPlace({ name: 'Public' });
 
