@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { OperatorError } from './commands/runCommand';
 
@@ -30,6 +31,20 @@ export const commaListSchema = z.string().transform(text =>
     .map(item => item.trim())
     .filter(Boolean),
 );
+
+function isPrivateKey(pem: string): boolean {
+  try {
+    createPrivateKey(pem);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const privateKeySchema = z
+  .string()
+  .overwrite(pem => pem.replaceAll('\\n', '\n'))
+  .refine(isPrivateKey, { error: 'Expected a PEM private key' });
 
 const databaseSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
 

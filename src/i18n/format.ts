@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@traction/core/duration';
 import type { PlaceType } from '@traction/core/equipment';
 import { matchLocale, type Locale, type LocalizedText } from '@traction/core/locale';
+import { translateReason } from '@traction/core/moderationReasons';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,8 @@ export interface Formatters {
   /** The BCP 47 tag for dates and times: the device's when its language is `locale`. */
   dateLocale: string;
   localizeText(text: LocalizedText): string;
+  /** Translates a moderator's preset reason. Returns an empty string for null. */
+  formatReason(reason: string | null): string;
   formatNumber(value: number, maxFractionDigits?: number): string;
   /** Uses the device's time zone, or the fixed offset `utcOffsetMin` when it is given. */
   formatDate(instant: Instant, style?: DateStyle, utcOffsetMin?: number): string;
@@ -102,6 +105,7 @@ export function createFormatters(
     locale,
     dateLocale,
     localizeText: text => text[locale],
+    formatReason: reason => translateReason(reason ?? '')[locale],
     formatNumber,
     formatDate,
     formatRelativeTime,

@@ -2,6 +2,7 @@ import type { NotificationKind, NotificationPayload } from '../api/notificationP
 import type { EventStart } from '../events';
 import { buildAppLink } from '../links';
 import type { LocalizedText } from '../locale';
+import { translateReason } from '../moderationReasons';
 
 /** The link of a notice that has no screen of its own. */
 export const INBOX_LINK = buildAppLink('inbox');
@@ -24,7 +25,8 @@ export interface NoticeContent {
 
 export function appendReason(text: LocalizedText, reason: string | null): LocalizedText {
   if (!reason) return text;
-  return { en: `${text.en}\nReason: ${reason}`, fr: `${text.fr}\nMotif\u00a0: ${reason}` };
+  const { en, fr } = translateReason(reason);
+  return { en: `${text.en}\nReason: ${en}`, fr: `${text.fr}\nMotif\u00a0: ${fr}` };
 }
 
 /** Joins the parts that exist with middle dots. A plain string is the same in both languages. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../settings';
+import { parseEnvironment, privateKeySchema, type Environment } from '../settings';
 import { createAppleTokenClient, type AppleTokenClient } from './appleTokenClient';
 import { createSmtpMailer, type Mailer } from './mailer';
 
@@ -19,7 +19,7 @@ const appleSettingsSchema = z.object({
   APPLE_SERVICE_ID: z.string().default(''),
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema,
 });
 
 function createMailer(environment: Environment): Mailer | null {

@@ -1,8 +1,7 @@
-import { createPrivateKey } from 'node:crypto';
 import { auth } from '@googleapis/fcm';
 import type { Device } from '@traction/core/api/notifications';
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../settings';
+import { parseEnvironment, privateKeySchema, type Environment } from '../settings';
 import { createApnsSender } from './apnsSender';
 import { createFcmSender } from './fcmSender';
 import type { PushSender } from './pushSender';
@@ -13,20 +12,6 @@ export interface NotificationsAdapters {
 }
 
 const FCM_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
-
-function isPrivateKey(pem: string): boolean {
-  try {
-    createPrivateKey(pem);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const privateKeySchema = z
-  .string()
-  .overwrite(pem => pem.replaceAll('\\n', '\n'))
-  .refine(isPrivateKey, { error: 'Expected a PEM private key' });
 
 const apnsSettingsSchema = z.object({
   APNS_TEAM_ID: z.string(),

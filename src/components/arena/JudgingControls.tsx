@@ -1,6 +1,7 @@
 import type { RecordDecision, SkillRecord } from '@traction/core/api/records';
 import { findSkill } from '@traction/core/skills/index';
 import { getTier } from '@traction/core/tiers';
+import { PRESET_REASONS } from '@traction/core/moderationReasons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideRecord } from '../../api/records';
@@ -103,7 +104,7 @@ export function JudgingControls({ record, value, onChangeValue }: Props): ReactE
       {openSheet === 'reject' && (
         <ReasonSheet
           title={t('arena.judging.rejectTitle')}
-          presets={REJECTION_PRESETS.map(preset => t(`arena.judging.reasons.${preset}`))}
+          presets={REJECTION_PRESETS.map(preset => PRESET_REASONS.records[preset])}
           confirmLabel={t('arena.judging.reject')}
           isLoading={decision.isPending}
           onConfirm={reason => sendDecision({ decision: 'reject', reason })}
@@ -114,8 +115,8 @@ export function JudgingControls({ record, value, onChangeValue }: Props): ReactE
         <ReasonSheet
           title={t('arena.judging.lowerTitle')}
           presets={[
-            t(`arena.judging.reasons.${skill?.unit ?? 'standard'}`),
-            t('arena.judging.reasons.framing'),
+            PRESET_REASONS.records[skill?.unit ?? 'standard'],
+            PRESET_REASONS.records.framing,
           ]}
           confirmLabel={approveLabel}
           isLoading={decision.isPending}

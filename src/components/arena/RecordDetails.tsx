@@ -32,6 +32,7 @@ interface Props {
 
 function DecisionBanner({ record }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const { formatReason } = useFormatters();
   const { formatValue } = useSkillFormatters();
   const isOwner = useAccount().userId === record.userId;
 
@@ -45,7 +46,7 @@ function DecisionBanner({ record }: Props): ReactElement | null {
       <Banner
         color="destructive"
         title={t('arena.record.reason')}
-        message={record.rejectReason ?? t('arena.record.noReason')}
+        message={formatReason(record.rejectReason) || t('arena.record.noReason')}
       />
     );
   }
@@ -57,7 +58,7 @@ function DecisionBanner({ record }: Props): ReactElement | null {
       title={t('arena.record.lowered', {
         value: formatValue(findSkill(record.skillId), record.claimedValue),
       })}
-      message={record.loweringReason ?? t('arena.record.noReason')}
+      message={formatReason(record.loweringReason) || t('arena.record.noReason')}
     />
   );
 }

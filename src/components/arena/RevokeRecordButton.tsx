@@ -1,3 +1,4 @@
+import { PRESET_REASONS } from '@traction/core/moderationReasons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRevokeRecord } from '../../api/records';
@@ -42,7 +43,7 @@ export function RevokeRecordButton({ recordId }: Props): ReactElement {
       {isAskingReason && (
         <ReasonSheet
           title={t('arena.judging.revokeTitle')}
-          presets={REASON_PRESETS.map(preset => t(`arena.judging.reasons.${preset}`))}
+          presets={REASON_PRESETS.map(preset => PRESET_REASONS.records[preset])}
           confirmLabel={t('arena.judging.revoke')}
           isLoading={revocation.isPending}
           onConfirm={revokeRecord}

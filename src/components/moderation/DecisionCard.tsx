@@ -1,5 +1,6 @@
 import type { Decision } from '@traction/core/api/moderation';
 import type { QueueItem } from '@traction/core/api/placeModeration';
+import { PRESET_REASONS } from '@traction/core/moderationReasons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -71,7 +72,7 @@ export function DecisionCard({
       {isRejecting && (
         <ReasonSheet
           title={t('moderation.rejectTitle')}
-          presets={Object.values(t(`moderation.presets.${queue}`, { returnObjects: true }))}
+          presets={Object.values(PRESET_REASONS[queue])}
           confirmLabel={t('moderation.reject')}
           isLoading={mutation.isPending}
           onConfirm={reason => onReject({ decision: 'reject', reason })}

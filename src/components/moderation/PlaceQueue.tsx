@@ -1,6 +1,7 @@
 import type { PlaceSummary } from '@traction/core/api/map';
 import { placeModerationRoutes, type PendingPlace } from '@traction/core/api/placeModeration';
 import { computeDistanceMeters } from '@traction/core/geo';
+import { PRESET_REASONS } from '@traction/core/moderationReasons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/hooks';
@@ -90,7 +91,7 @@ function PendingPlaceCard({ item }: { item: PendingPlace }): ReactElement {
               params,
               body: {
                 decision: 'reject',
-                reason: t('moderation.presets.places.duplicate'),
+                reason: PRESET_REASONS.places.duplicate.en,
                 mergeIntoId: mergeTarget.id,
               },
             })

@@ -1,9 +1,11 @@
 import { createTextSchema } from '@traction/core/api/fields';
 import { MAX_REASON_LENGTH } from '@traction/core/api/moderation';
+import type { LocalizedText } from '@traction/core/locale';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useFormatters } from '../../i18n/format';
 import { useValidatedForm } from '../../i18n/useValidatedForm';
 import { Button } from '../Button';
 import { FormSheet } from '../DiscardGuard';
@@ -15,7 +17,7 @@ const formSchema = z.object({ reason: createTextSchema(1, MAX_REASON_LENGTH) });
 
 interface Props {
   title: string;
-  presets: string[];
+  presets: LocalizedText[];
   confirmLabel: string;
   isLoading?: boolean;
   onConfirm(reason: string): void;
@@ -33,13 +35,14 @@ export function ReasonSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, setValue } = useValidatedForm(formSchema, { reason: '' });
+  const presetTexts = presets.map(useFormatters().localizeText);
   const reason = useWatch({ control, name: 'reason' });
   const submitReason = handleSubmit(values => onConfirm(values.reason));
 
   return (
     <FormSheet
       title={title}
-      hasUnsavedChanges={reason !== '' && !presets.includes(reason)}
+      hasUnsavedChanges={reason !== '' && !presetTexts.includes(reason)}
       onClose={onClose}
       footer={
         <Button
@@ -51,7 +54,7 @@ export function ReasonSheet({
       }
     >
       <PillField label={t('moderation.reason.presets')} role="radiogroup">
-        {presets.map(preset => (
+        {presetTexts.map(preset => (
           <Pill
             key={preset}
             role="radio"

@@ -64,7 +64,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
 /** A place's moderation status, notices and unconfirmed reports. */
 export function PlaceAlerts({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatReason } = useFormatters();
   return (
     <>
       {place.status === 'pending' && (
@@ -79,7 +79,7 @@ export function PlaceAlerts({ place }: { place: Place }): ReactElement {
           icon={BlockIcon}
           color="destructive"
           title={t('places.rejectedTitle')}
-          message={place.rejectReason ?? t('places.rejectedMessage')}
+          message={formatReason(place.rejectReason) || t('places.rejectedMessage')}
         />
       )}
       {place.notices.map(notice => (

@@ -31,7 +31,7 @@ interface Props {
 /** One of the athlete's submissions, with its decision and the reason. */
 export function SubmissionCard({ submission, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatPlaceName, formatRelativeTime } = useFormatters();
+  const { formatPlaceName, formatRelativeTime, formatReason } = useFormatters();
   const { subject, status, rejectReason } = submission;
 
   return (
@@ -51,7 +51,7 @@ export function SubmissionCard({ submission, onPress }: Props): ReactElement {
           </Row>
           {rejectReason !== null && (
             <Text variant="caption">
-              {t('places.submissions.reason', { reason: rejectReason })}
+              {t('places.submissions.reason', { reason: formatReason(rejectReason) })}
             </Text>
           )}
         </Column>

@@ -1,9 +1,7 @@
-import { REPORT_CATEGORIES } from '@traction/core/api/safety';
+import { PRESET_REASONS } from '@traction/core/moderationReasons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '../moderation/ReasonSheet';
-
-const PRESET_CATEGORIES = REPORT_CATEGORIES.filter(category => category !== 'other');
 
 interface Props {
   action: 'takeDown' | 'suspend';
@@ -19,7 +17,7 @@ export function EnforcementSheet({ action, ...sheetProps }: Props): ReactElement
   return (
     <ReasonSheet
       title={t(isSuspension ? 'safety.suspension.title' : 'safety.queue.takeDownTitle')}
-      presets={PRESET_CATEGORIES.map(category => t(`safety.queue.reasons.${category}`))}
+      presets={Object.values(PRESET_REASONS.content)}
       confirmLabel={t(isSuspension ? 'safety.suspension.confirm' : 'safety.queue.takeDown')}
       {...sheetProps}
     />

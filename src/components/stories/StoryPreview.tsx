@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import heavyFont from '../../../assets/fonts/Inter-ExtraBold.ttf';
 import semiboldFont from '../../../assets/fonts/Inter-SemiBold.ttf';
+import { useUser } from '../../context/AuthContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { fonts, radius, space } from '../../theme';
@@ -26,6 +27,7 @@ export function StoryPreview({ story }: Props): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { accent } = usePreferences().preferences;
+  const { isPro } = useUser();
   const bottomInset = useBottomInset();
   const [scale, setScale] = useState(0);
   const fontProvider = useFonts(STORY_FONTS);
@@ -33,8 +35,9 @@ export function StoryPreview({ story }: Props): ReactElement {
   // Drawing takes a few hundred milliseconds, so it repeats only when the content differs.
   const storyJson = JSON.stringify(story);
   const base64Png = useMemo(
-    () => fontProvider && renderStory(JSON.parse(storyJson) as Story, accent, fontProvider),
-    [storyJson, accent, fontProvider],
+    () =>
+      fontProvider && renderStory(JSON.parse(storyJson) as Story, { accent, isPro }, fontProvider),
+    [storyJson, accent, isPro, fontProvider],
   );
   const shareImage = useAsyncAction((content: string) =>
     sharing.shareFile({

@@ -51,6 +51,18 @@ function drawHeading(painter: Painter, story: Story): void {
   });
 }
 
+function drawProBadge(painter: Painter): void {
+  const box = { x: 716, y: 204, width: 92, height: 44 };
+  painter.drawBox(box, 12, painter.colors.action);
+  painter.drawText('PRO', {
+    ...box,
+    centerY: 226,
+    fontSize: 28,
+    color: painter.colors.onAction,
+    isHeavy: true,
+  });
+}
+
 function drawFigureCard(painter: Painter, figures: StoryFigure[]): void {
   const { text, quiet } = painter.colors;
   const columnWidth = STORY_CONTENT_WIDTH / figures.length;
@@ -97,16 +109,19 @@ function drawStory(painter: Painter, story: Story): void {
 /** Returns the story as a base64 PNG. Stories are always dark, in the athlete's action color. */
 export function renderStory(
   story: Story,
-  accent: Accent,
+  { accent, isPro }: { accent: Accent; isPro: boolean },
   fontProvider: SkTypefaceFontProvider,
 ): string {
   const surface = Skia.Surface.Make(STORY_WIDTH, STORY_HEIGHT);
   if (!surface)
     throw new Error(`Cannot create a surface: width=${STORY_WIDTH} height=${STORY_HEIGHT}`);
-  drawStory(
-    createPainter(surface.getCanvas(), fontProvider, createTheme('dark', accent).colors),
-    story,
+  const painter = createPainter(
+    surface.getCanvas(),
+    fontProvider,
+    createTheme('dark', accent).colors,
   );
+  drawStory(painter, story);
+  if (isPro) drawProBadge(painter);
   const image = surface.makeImageSnapshot();
   const base64Png = image.encodeToBase64(ImageFormat.PNG);
   image.dispose();

@@ -127,15 +127,6 @@ export const arena = {
     revoked: 'Record revoked',
     emptyTitle: 'No records to judge',
     emptyMessage: 'New records arrive here, oldest first.',
-    reasons: {
-      standard: 'The standard is not met',
-      framing: 'The body is out of frame',
-      edited: 'The video is cut or its speed is changed',
-      wrongSkill: 'It is not this skill',
-      notAuthor: 'It is someone else’s video',
-      reps: 'Some reps were incomplete',
-      seconds: 'The hold was shorter',
-    },
   },
   offer: {
     title: 'Worth a record',

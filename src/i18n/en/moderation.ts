@@ -20,30 +20,6 @@ export const moderation = {
     contentReports: 'Content',
   },
   reason: { presets: 'Presets', label: 'Reason' },
-  presets: {
-    places: {
-      duplicate: 'Already on the map',
-      private: 'Not open to the public',
-      unsuitable: 'Not a place to train',
-      unverifiable: 'Could not be verified',
-    },
-    corrections: {
-      correct: 'The listing is right',
-      fixed: 'Already corrected',
-      unverifiable: 'Could not be verified',
-    },
-    photos: {
-      unrelated: 'Does not show the place',
-      quality: 'Blurry or too dark',
-      people: 'People can be recognised',
-      inappropriate: 'Inappropriate',
-    },
-    reports: {
-      fixed: 'Already fixed',
-      duplicate: 'Already reported',
-      unverifiable: 'Could not be verified',
-    },
-  },
   place: {
     duplicateTitle: 'Possible duplicate',
     duplicateMessage: '{{name}} is {{meters}}\u00a0m away.',

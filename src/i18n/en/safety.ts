@@ -63,13 +63,6 @@ export const safety = {
     resetAndSuspend: 'Reset them and suspend the account',
     removeContent: 'Remove the content',
     removeAndSuspend: 'Remove it and suspend the account',
-    reasons: {
-      harassment: 'Insults, harassment or hate',
-      inappropriate: 'Sexual or violent content',
-      spam: 'Spam or advertising',
-      fake: 'Impersonation or faked content',
-      privacy: 'Exposes someone without their consent',
-    },
   },
   suspension: {
     action: 'Suspend the account',

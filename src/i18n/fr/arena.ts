@@ -126,15 +126,6 @@ export const arena: Translation<typeof english> = {
     revoked: 'Record annulé',
     emptyTitle: 'Aucun record à juger',
     emptyMessage: 'Les nouveaux records arrivent ici, du plus ancien au plus récent.',
-    reasons: {
-      standard: 'Les critères ne sont pas respectés',
-      framing: 'Le corps sort du cadre',
-      edited: 'La vidéo est coupée ou sa vitesse modifiée',
-      wrongSkill: 'Ce n’est pas cette figure',
-      notAuthor: 'C’est la vidéo de quelqu’un d’autre',
-      reps: 'Certaines reps sont incomplètes',
-      seconds: 'Le maintien est plus court',
-    },
   },
   offer: {
     title: 'Ça vaut un record',

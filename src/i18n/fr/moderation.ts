@@ -23,30 +23,6 @@ export const moderation: Translation<typeof english> = {
     contentReports: 'Contenus',
   },
   reason: { presets: 'Réponses types', label: 'Motif' },
-  presets: {
-    places: {
-      duplicate: 'Déjà sur la carte',
-      private: 'Fermé au public',
-      unsuitable: 'On ne peut pas s’y entraîner',
-      unverifiable: 'Impossible à vérifier',
-    },
-    corrections: {
-      correct: 'La fiche est correcte',
-      fixed: 'Déjà corrigé',
-      unverifiable: 'Impossible à vérifier',
-    },
-    photos: {
-      unrelated: 'Ne montre pas le spot',
-      quality: 'Floue ou trop sombre',
-      people: 'Personnes reconnaissables',
-      inappropriate: 'Inappropriée',
-    },
-    reports: {
-      fixed: 'Déjà réglé',
-      duplicate: 'Déjà signalé',
-      unverifiable: 'Impossible à vérifier',
-    },
-  },
   place: {
     duplicateTitle: 'Doublon possible',
     duplicateMessage: '{{name}} est à {{meters}}\u00a0m.',

@@ -66,13 +66,6 @@ export const safety: Translation<typeof english> = {
     resetAndSuspend: 'Les réinitialiser et suspendre le compte',
     removeContent: 'Supprimer le contenu',
     removeAndSuspend: 'Le supprimer et suspendre le compte',
-    reasons: {
-      harassment: 'Insultes, harcèlement ou haine',
-      inappropriate: 'Contenu sexuel ou violent',
-      spam: 'Spam ou publicité',
-      fake: 'Usurpation ou contenu truqué',
-      privacy: 'Expose quelqu’un sans son accord',
-    },
   },
   suspension: {
     action: 'Suspendre le compte',

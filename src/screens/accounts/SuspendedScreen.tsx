@@ -9,10 +9,12 @@ import { ScrollScreen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useUser } from '../../context/AuthContext';
+import { useFormatters } from '../../i18n/format';
 
 /** Replaces the app for a suspended account, with the moderator's reason. */
 export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatReason } = useFormatters();
   const { suspensionReason } = useUser();
   const openLegalPage = useOpenLegalPage();
   return (
@@ -21,7 +23,7 @@ export function SuspendedScreen(): ReactElement {
       <Banner
         icon={ShieldIcon}
         title={t('accounts.suspended.reason')}
-        message={suspensionReason ?? ''}
+        message={formatReason(suspensionReason)}
         action={{ label: t('accounts.suspended.contest'), onPress: () => openLegalPage('contact') }}
       />
       <SectionLabel title={t('settings.data.title')} />

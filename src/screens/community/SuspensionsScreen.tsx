@@ -12,9 +12,11 @@ import { PagedList } from '../../components/List';
 import { AthleteRow } from '../../components/people/AthleteRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/format';
 
 function SuspensionCard({ athlete, reason }: Suspension): ReactElement {
   const { t } = useTranslation();
+  const { formatReason } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = () => setIsConfirming(false);
   const lift = useSafetyMutation(
@@ -25,7 +27,7 @@ function SuspensionCard({ athlete, reason }: Suspension): ReactElement {
   return (
     <Card>
       <AthleteRow athlete={athlete} opensProfile={false} />
-      <Text color="quiet">{reason}</Text>
+      <Text color="quiet">{formatReason(reason)}</Text>
       <Button
         label={t('safety.suspension.lift')}
         variant="secondary"

@@ -23,7 +23,7 @@ const ACTION_COLORS: Record<string, ColorName> = {
 
 function LogEntryCard({ entry }: { entry: LogEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatReason } = useFormatters();
   const color = ACTION_COLORS[entry.action] ?? 'data';
   return (
     <Card barColor={color} gap={space.x1}>
@@ -38,7 +38,9 @@ function LogEntryCard({ entry }: { entry: LogEntry }): ReactElement {
       </Row>
       {entry.targetName ? <Text variant="bodyStrong">{entry.targetName}</Text> : null}
       {entry.reason ? (
-        <Text variant="caption">{t('places.submissions.reason', { reason: entry.reason })}</Text>
+        <Text variant="caption">
+          {t('places.submissions.reason', { reason: formatReason(entry.reason) })}
+        </Text>
       ) : null}
       <Text variant="caption" color="quiet">
         {entry.moderatorName ?? t('common.formerAthlete')} · {formatRelativeTime(entry.createdAt)}
