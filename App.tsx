@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { DeviceProviders } from './src/context/DeviceProviders';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { LoginGate } from './src/navigation/LoginGate';
 import type { Services } from './src/services';
 import { loadDeviceState, type DeviceState } from './src/storage/deviceState';
 
@@ -29,7 +29,7 @@ export function App({ services }: Props): ReactElement | null {
     deviceState && (
       <DeviceProviders services={services} deviceState={deviceState}>
         <ErrorBoundary>
-          <RootNavigator />
+          <LoginGate />
         </ErrorBoundary>
       </DeviceProviders>
     )

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmationSheet } from './ConfirmationSheet';
 import { Sheet } from './Sheet';
 
 interface DiscardSheetProps {
@@ -18,7 +18,7 @@ interface DiscardSheetProps {
 function DiscardSheet(props: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ConfirmSheet
+    <ConfirmationSheet
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}

@@ -1,47 +1,47 @@
 import { readLastEmailCode } from '../support/emailCodes';
 import { defineScreenshotTour } from '../support/screenshots';
 
-defineScreenshotTour('welcome', async ({ server, openPhone, capture, t }) => {
+defineScreenshotTour('welcome', async ({ server, openPhone, captureScreen, t }) => {
   // A fresh install is always dark. Signing out keeps the theme of the variant.
   const phone = await openPhone({ athlete: await server.createAthlete() });
   await phone.openLink('settings');
   await phone.tapButton(t('settings.signOut.device'));
-  await capture(phone, 'sign-out');
+  await captureScreen(phone, 'sign-out');
   await phone.tapButton(t('settings.signOut.device'));
   await phone.getButton(t('accounts.signIn.email')).waitFor();
-  await capture(phone, 'sign-in');
+  await captureScreen(phone, 'sign-in');
 
   await phone.tapButton(t('accounts.signIn.email'));
   await phone.page.getByLabel(t('accounts.email.address')).fill('demo@example.org');
   await phone.tapButton(t('accounts.email.sendCode'));
   await phone.page.getByLabel(t('accounts.email.code')).waitFor();
   await phone.page.getByLabel(t('accounts.email.code')).fill(readLastEmailCode(server));
-  await capture(phone, 'email-code');
+  await captureScreen(phone, 'email-code');
 
   await phone.tapButton(t('common.continue'));
   await phone.page.getByLabel(t('accounts.profile.name')).fill('Demo Newcomer');
   for (const step of ['1-level', '2-goals', '3-preferences']) {
-    await capture(phone, step);
+    await captureScreen(phone, step);
     await phone.tapButton(t('common.continue'));
   }
-  await capture(phone, '4-permissions');
+  await captureScreen(phone, '4-permissions');
 });
 
-defineScreenshotTour('settings', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('settings', async ({ server, world, openPhone, captureScreen, t }) => {
   const phone = await openPhone({ athlete: world.athlete });
 
   async function captureRow(title, name, closeLabel = t('common.back')) {
     await phone.tapButton(new RegExp(`^${title}`));
-    await capture(phone, name);
+    await captureScreen(phone, name);
     await phone.tapButton(closeLabel);
   }
 
   await phone.openLink('settings');
-  await capture(phone, 'top');
+  await captureScreen(phone, 'top');
   await captureRow(t('accounts.profile.edit'), 'edit-profile');
   await captureRow(t('settings.signInMethods.title'), 'sign-in-methods');
   await phone.getText(t('settings.safety')).scrollIntoViewIfNeeded();
-  await capture(phone, 'middle');
+  await captureScreen(phone, 'middle');
   await captureRow(t('settings.credits.title'), 'credits');
   await captureRow(t('settings.deletion.row'), 'deletion', t('common.cancel'));
 
@@ -53,5 +53,5 @@ defineScreenshotTour('settings', async ({ server, world, openPhone, capture, t }
   await server.updateUser(world.athlete.id, { suspensionReason: 'Repeated faked records (demo).' });
   await phone.restartApp();
   await phone.getButton(t('accounts.suspended.contest')).waitFor();
-  await capture(phone, 'suspended');
+  await captureScreen(phone, 'suspended');
 });

@@ -6,39 +6,39 @@ import { createVideoFile, SHOULD_SKIP_VIDEO_TESTS } from '../support/videos';
 
 const scrollToTop = locator => locator.evaluate(element => element.scrollIntoView());
 
-async function tourBoards({ phone, capture, t }) {
+async function tourBoards({ phone, captureScreen, t }) {
   await phone.openTab(t('common.tabs.arena'));
   await phone.getText(t('arena.home.withinReach')).waitFor();
-  await capture(phone, 'home');
+  await captureScreen(phone, 'home');
   await phone.tapButton(
     new RegExp(t('arena.board.ranking', { category: t('common.categories.Strength') })),
   );
   await phone.getText(t('arena.board.you')).last().waitFor();
-  await capture(phone, 'ranking');
+  await captureScreen(phone, 'ranking');
 
   await phone.openLink('skills/front-lever');
   await phone.getText('Malik Demo').first().waitFor();
-  await capture(phone, 'skill');
+  await captureScreen(phone, 'skill');
   await scrollToTop(phone.page.getByRole('heading', { name: t('arena.board.title'), exact: true }));
-  await capture(phone, 'skill-board');
+  await captureScreen(phone, 'skill-board');
   await phone.openTab(t('arena.board.scopes.park'));
   await phone.tapButton(/Quai des Anneaux/);
-  await capture(phone, 'skill-park-board');
+  await captureScreen(phone, 'skill-park-board');
 }
 
-async function tourSections({ phone, capture, t, world }) {
+async function tourSections({ phone, captureScreen, t, world }) {
   await phone.openLink(`places/${world.homePark.id}`);
   await phone.openTab(t('places.tabs.leaderboard'));
   await scrollToTop(phone.getText(/^Front lever$/));
-  await capture(phone, 'place-leaders');
+  await captureScreen(phone, 'place-leaders');
   await phone.openTab(t('common.tabs.profile'));
   await scrollToTop(
     phone.page.getByRole('heading', { name: t('arena.records.title'), exact: true }),
   );
-  await capture(phone, 'profile-records');
+  await captureScreen(phone, 'profile-records');
 }
 
-async function tourRecords({ phone, capture, t, world }) {
+async function tourRecords({ phone, captureScreen, t, world }) {
   const { items } = await world.athlete.call(recordRoutes.listOwnRecords, { query: {} });
   for (const status of ['validated', 'rejected', 'pending']) {
     await phone.openLink(`records/${items.find(record => record.status === status).id}`);
@@ -46,17 +46,17 @@ async function tourRecords({ phone, capture, t, world }) {
       .getText(t(`arena.status.${status}`))
       .first()
       .waitFor();
-    await capture(phone, `record-${status}`);
+    await captureScreen(phone, `record-${status}`);
   }
   await phone.tapButton(t('arena.record.withdraw'));
-  await capture(phone, 'record-withdraw');
+  await captureScreen(phone, 'record-withdraw');
 }
 
-async function tourEmptyStates({ phone, capture, t }) {
+async function tourEmptyStates({ phone, captureScreen, t }) {
   await phone.openTab(t('common.tabs.arena'));
-  await capture(phone, 'home-empty');
+  await captureScreen(phone, 'home-empty');
   await phone.tapButton(t('arena.records.own'));
-  await capture(phone, 'own-records-empty');
+  await captureScreen(phone, 'own-records-empty');
   await phone.tapButton(t('common.back'));
 
   await phone.page.route('**/api/categories/*/leaderboard?scope=everyone', () => undefined);
@@ -64,17 +64,17 @@ async function tourEmptyStates({ phone, capture, t }) {
   await phone.tapButton(
     new RegExp(t('arena.board.ranking', { category: t('common.categories.Strength') })),
   );
-  await capture(phone, 'ranking-loading');
+  await captureScreen(phone, 'ranking-loading');
   await phone.openTab(t('arena.board.scopes.friends'));
   await phone.getButton(t('common.retry')).waitFor();
-  await capture(phone, 'ranking-error');
+  await captureScreen(phone, 'ranking-error');
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.tapButton(t('common.retry'));
-  await capture(phone, 'ranking-empty');
+  await captureScreen(phone, 'ranking-empty');
   await phone.tapButton(t('common.back'));
 }
 
-async function tourUpload({ phone, capture, t }) {
+async function tourUpload({ phone, captureScreen, t }) {
   await phone.tapButton(new RegExp(t('arena.form.addVideo')));
   await phone.pickFiles(
     () => phone.tapButton(t('places.picker.library')),
@@ -83,31 +83,31 @@ async function tourUpload({ phone, capture, t }) {
   await phone.page.route('**/api/media', () => undefined);
   await phone.getButton(t('arena.form.replaceVideo')).waitFor();
   await phone.tapButton(t('arena.form.send'));
-  await capture(phone, 'form-uploading');
+  await captureScreen(phone, 'form-uploading');
   await phone.tapButton(t('arena.form.cancelUpload'));
 }
 
 async function tourForm(tour) {
-  const { phone, capture, t, server, athlete } = tour;
+  const { phone, captureScreen, t, server, athlete } = tour;
   await phone.tapButton(t('arena.submit'));
   await phone.tapButton(t('arena.form.send'));
-  await capture(phone, 'form-errors');
+  await captureScreen(phone, 'form-errors');
   await phone.tapButton(t('arena.form.chooseSkill'));
-  await capture(phone, 'form-skills');
+  await captureScreen(phone, 'form-skills');
   await phone.page.getByRole('radio', { name: 'Front lever', exact: true }).click();
   await phone.page.getByRole('textbox').fill('12');
-  await capture(phone, 'form');
+  await captureScreen(phone, 'form');
   if (!SHOULD_SKIP_VIDEO_TESTS) await tourUpload(tour);
 
   await phone.setOffline(true);
-  await capture(phone, 'form-offline');
+  await captureScreen(phone, 'form-offline');
   for (const skillId of ['planche', 'dip', 'straddle-front-lever'])
     await createPendingRecord(server, athlete, { skillId });
   await phone.setOffline(false);
   await phone.getButton(t('arena.records.own')).waitFor();
-  await capture(phone, 'form-limit');
+  await captureScreen(phone, 'form-limit');
   await phone.tapButton(t('arena.records.own'));
-  await capture(phone, 'own-records');
+  await captureScreen(phone, 'own-records');
 
   await phone.page.route('**/api/records/*', async route => {
     const record = await (await route.fetch()).json();
@@ -115,25 +115,25 @@ async function tourForm(tour) {
   });
   await phone.tapButton(/planche/i);
   await phone.getText(t('arena.player.processing')).waitFor();
-  await capture(phone, 'record-processing');
+  await captureScreen(phone, 'record-processing');
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
-async function tourJudging({ phone, capture, t, world }) {
+async function tourJudging({ phone, captureScreen, t, world }) {
   const { items } = await world.moderator.call(recordRoutes.listPendingRecords, { query: {} });
   await phone.openTab(t('common.tabs.profile'));
   await phone.tapButton(new RegExp(`^${t('profile.moderation')}`));
   await phone.getText('Chloé Demo').waitFor();
-  await capture(phone, 'queue');
+  await captureScreen(phone, 'queue');
   await phone.openLink(`records/${items[0].id}`);
   await phone.tapButton(t('arena.record.judge'));
-  await capture(phone, 'judging');
+  await captureScreen(phone, 'judging');
   await phone.tapButton(t('arena.judging.reject'));
-  await capture(phone, 'judging-reject');
+  await captureScreen(phone, 'judging-reject');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('arena.judging.approve'));
   await expect(phone.getButton(t('arena.judging.revoke'))).toBeVisible();
-  await capture(phone, 'record-moderator');
+  await captureScreen(phone, 'record-moderator');
 }
 
 defineScreenshotTour('arena', async tour => {

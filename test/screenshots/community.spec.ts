@@ -9,7 +9,7 @@ async function scrollDown({ page }, distance) {
   await page.mouse.wheel(0, distance);
 }
 
-defineScreenshotTour('feed', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('feed', async ({ server, world, openPhone, captureScreen, t }) => {
   const [friend] = world.otherAthletes;
   await insertActivity(server, friend, {
     kind: 'badge',
@@ -25,45 +25,45 @@ defineScreenshotTour('feed', async ({ server, world, openPhone, capture, t }) =>
   const reactionsButton = phone.getButton(t('feed.reactions.showAthletes')).first();
   await phone.openTab(t('common.tabs.feed'));
   await reactionsButton.waitFor();
-  await capture(phone, 'friends');
+  await captureScreen(phone, 'friends');
   await scrollDown(phone, 260);
-  await capture(phone, 'friends-scrolled');
+  await captureScreen(phone, 'friends-scrolled');
 
   await phone.tapButton(t('feed.ownActivity'));
   await phone.page.getByRole('checkbox').first().waitFor();
-  await capture(phone, 'own-activity');
+  await captureScreen(phone, 'own-activity');
   await phone.tapButton(t('common.back'));
 
   await phone.openTab(t('feed.segments.community'));
   await reactionsButton.click();
   await phone.getText(/Demo/).first().waitFor();
-  await capture(phone, 'reactions');
+  await captureScreen(phone, 'reactions');
   await phone.tapButton(t('common.back'));
   await postWorkout(friend, { placeId: world.homePark.id });
   await phone.getButton(t('feed.newActivity')).waitFor();
-  await capture(phone, 'community-new');
+  await captureScreen(phone, 'community-new');
 
   await phone.openTab(t('feed.segments.friends'));
   await phone.page.getByRole('checkbox').first().click();
   await phone.setOffline(true);
-  await capture(phone, 'offline');
+  await captureScreen(phone, 'offline');
 
   const newcomerPhone = await openPhone({ athlete: await server.createAthlete() });
   await newcomerPhone.openTab(t('common.tabs.feed'));
   await newcomerPhone.getText(/Demo/).first().waitFor();
-  await capture(newcomerPhone, 'empty');
+  await captureScreen(newcomerPhone, 'empty');
 
   const stalledRoutes = [];
   await newcomerPhone.page.route('**/api/feed*', route => stalledRoutes.push(route));
   await newcomerPhone.openTab(t('feed.segments.community'));
-  await capture(newcomerPhone, 'loading');
+  await captureScreen(newcomerPhone, 'loading');
   await newcomerPhone.page.route('**/api/feed*', route => route.abort());
   await Promise.all(stalledRoutes.map(route => route.abort()));
   await newcomerPhone.getButton(t('common.retry')).waitFor();
-  await capture(newcomerPhone, 'error');
+  await captureScreen(newcomerPhone, 'error');
 });
 
-defineScreenshotTour('people', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('people', async ({ server, world, openPhone, captureScreen, t }) => {
   const [friend] = world.otherAthletes;
   await server.grantPro(friend.id);
   await server.updateUser(world.otherAthletes[1].id, {
@@ -73,42 +73,42 @@ defineScreenshotTour('people', async ({ server, world, openPhone, capture, t }) 
   await phone.openTab(t('common.tabs.feed'));
   await phone.tapButton(t('people.search.title'));
   await phone.getText(t('people.followsYou')).first().waitFor();
-  await capture(phone, 'suggestions');
+  await captureScreen(phone, 'suggestions');
   await phone.page.getByRole('searchbox').fill('demo');
   await phone.getText(friend.user.displayName).waitFor();
-  await capture(phone, 'search');
+  await captureScreen(phone, 'search');
   await phone.page.getByRole('searchbox').fill('zorro');
   await phone.getText(t('people.search.emptyMessage')).waitFor();
-  await capture(phone, 'search-empty');
+  await captureScreen(phone, 'search-empty');
 
   await phone.openLink(`athletes/${friend.id}`);
   await phone.getButton(t('common.more')).waitFor();
-  await capture(phone, 'athlete');
+  await captureScreen(phone, 'athlete');
   await scrollDown(phone, 650);
-  await capture(phone, 'athlete-scrolled');
+  await captureScreen(phone, 'athlete-scrolled');
   await phone.tapButton(t('common.more'));
-  await capture(phone, 'menu');
+  await captureScreen(phone, 'menu');
   await phone.tapButton(t('safety.block.action'));
-  await capture(phone, 'block');
+  await captureScreen(phone, 'block');
   await phone.tapButton(t('common.cancel'));
   await phone.tapButton(t('common.more'));
   await phone.tapButton(t('safety.report.action'));
   await phone.tapButton(t('safety.report.send'));
-  await capture(phone, 'report');
+  await captureScreen(phone, 'report');
   await phone.tapButton(t('common.close'));
 
   await phone.page
     .getByRole('button', { name: new RegExp(`\\d ${t('people.counts.followers_other')}$`) })
     .click();
   await phone.getText(world.athlete.user.displayName).waitFor();
-  await capture(phone, 'followers');
+  await captureScreen(phone, 'followers');
 
   await phone.openLink(`athletes/${randomUUID()}`);
   await phone.getText(t('people.unavailable.title')).waitFor();
-  await capture(phone, 'unavailable');
+  await captureScreen(phone, 'unavailable');
 });
 
-defineScreenshotTour('safety', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('safety', async ({ server, world, openPhone, captureScreen, t }) => {
   const [reporter, offender] = world.otherAthletes;
   const { event } = await createTestEvent(server, {
     organizer: offender,
@@ -133,38 +133,38 @@ defineScreenshotTour('safety', async ({ server, world, openPhone, capture, t }) 
 
   await phone.openLink('settings');
   await phone.getText(t('safety.whereabouts.title')).click();
-  await capture(phone, 'whereabouts');
+  await captureScreen(phone, 'whereabouts');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('settings.blockedAthletes'));
   const unblockButton = phone.getButton(
     t('safety.block.unblockName', { name: reporter.user.displayName }),
   );
   await unblockButton.waitFor();
-  await capture(phone, 'blocked');
+  await captureScreen(phone, 'blocked');
   await unblockButton.click();
   await phone.getText(t('safety.block.emptyTitle')).waitFor();
   await phone.getText(reporter.user.displayName).waitFor({ state: 'hidden' });
-  await capture(phone, 'blocked-empty');
+  await captureScreen(phone, 'blocked-empty');
 
   await phone.openLink('moderation');
   await phone.page.getByRole('radio', { name: t('moderation.queues.contentReports') }).click();
   const takeDownButton = phone.getButton(t('safety.queue.takeDown')).last();
   await takeDownButton.waitFor();
-  await capture(phone, 'queue');
+  await captureScreen(phone, 'queue');
   await takeDownButton.scrollIntoViewIfNeeded();
-  await capture(phone, 'queue-video');
+  await captureScreen(phone, 'queue-video');
   await takeDownButton.click();
-  await capture(phone, 'take-down');
+  await captureScreen(phone, 'take-down');
   await phone.tapButton(t('safety.queue.removeAndSuspend'));
   await phone.page.getByRole('radio', { name: t('safety.queue.reasons.fake') }).click();
-  await capture(phone, 'reason');
+  await captureScreen(phone, 'reason');
   await phone.tapButton(t('safety.suspension.confirm'));
   await phone.getText(t('safety.queue.takenDown')).waitFor();
 
   await phone.tapButton(t('safety.suspension.listTitle'));
   await phone.getButton(t('safety.suspension.lift')).waitFor();
   await phone.getText(t('safety.queue.takenDown')).waitFor({ state: 'hidden' });
-  await capture(phone, 'suspensions');
+  await captureScreen(phone, 'suspensions');
   await phone.tapButton(t('safety.suspension.lift'));
-  await capture(phone, 'lift');
+  await captureScreen(phone, 'lift');
 });

@@ -5,39 +5,39 @@ import { MONTREAL } from '../support/events';
 import { defineScreenshotTour } from '../support/screenshots';
 import { PARIS } from '../support/testServer';
 
-async function captureEventStates(phone, events, { capture, t }) {
+async function captureEventStates(phone, events, { captureScreen, t }) {
   const [openEvent, fullEvent, joinedEvent, ownEvent] = events;
   await phone.openLink(`events/${openEvent.id}`);
   await phone.getButton(t('events.join')).waitFor();
-  await capture(phone, 'open');
+  await captureScreen(phone, 'open');
 
   await phone.openLink(`events/${joinedEvent.id}`);
   await phone.tapButton(t('events.leave.action'));
-  await capture(phone, 'leave');
+  await captureScreen(phone, 'leave');
   await phone.tapButton(t('events.leave.keep'));
 
   await phone.openLink(`events/${ownEvent.id}`);
   await phone.tapButton(t('events.edit'));
-  await capture(phone, 'edit');
+  await captureScreen(phone, 'edit');
   await phone.tapButton(t('common.back'));
   await phone.getButton(t('events.cancel.action')).scrollIntoViewIfNeeded();
-  await capture(phone, 'organizer');
+  await captureScreen(phone, 'organizer');
   await phone.tapButton(t('events.cancel.action'));
-  await capture(phone, 'cancel');
+  await captureScreen(phone, 'cancel');
   await phone.tapButton(t('events.cancel.action'));
   await phone.getText(t('events.cancel.notice')).waitFor();
-  await capture(phone, 'cancelled');
+  await captureScreen(phone, 'cancelled');
 
   await phone.openLink(`events/${randomUUID()}`);
   await phone.getText(t('events.unavailable.title')).waitFor();
-  await capture(phone, 'unavailable');
+  await captureScreen(phone, 'unavailable');
 
   await phone.openLink(`events/${fullEvent.id}`);
   await phone.getButton(t('events.seatAlert.add')).waitFor();
-  await capture(phone, 'full');
+  await captureScreen(phone, 'full');
 }
 
-async function captureInbox(phone, [event], { server, world, capture, t }) {
+async function captureInbox(phone, [event], { server, world, captureScreen, t }) {
   const { athlete, homePark } = world;
   const record = { recordId: randomUUID(), skillId: 'front-lever', value: 12, tier: 'Silver' };
   const payloads = [
@@ -57,42 +57,42 @@ async function captureInbox(phone, [event], { server, world, capture, t }) {
 
   const toastButton = phone.getButton(t('notifications.open'));
   await toastButton.waitFor();
-  await capture(phone, 'push-toast');
+  await captureScreen(phone, 'push-toast');
   await phone.openLink('inbox');
   await toastButton.waitFor({ state: 'hidden' });
-  await capture(phone, 'inbox');
+  await captureScreen(phone, 'inbox');
 }
 
-async function captureEmptyStates(phone, { capture, t }) {
+async function captureEmptyStates(phone, { captureScreen, t }) {
   await phone.page.route('**/api/events?*', () => undefined);
   await phone.openLink('feed?segment=events');
-  await capture(phone, 'list-loading');
+  await captureScreen(phone, 'list-loading');
 
   await phone.page.route('**/api/events?*', route => route.abort());
   await phone.restartApp();
   await phone.openTab(t('common.tabs.feed'));
   await phone.openLink('feed?segment=events');
   await phone.getButton(t('common.retry')).waitFor();
-  await capture(phone, 'list-error');
+  await captureScreen(phone, 'list-error');
 
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.tapButton(t('common.retry'));
   await phone.getText(t('events.list.nearby.emptyMessage')).waitFor();
-  await capture(phone, 'list-empty');
+  await captureScreen(phone, 'list-empty');
 
   await phone.tapButton(t('notifications.inbox.title'));
   await phone.getText(t('notifications.inbox.emptyTitle')).waitFor();
-  await capture(phone, 'inbox-empty');
+  await captureScreen(phone, 'inbox-empty');
   await phone.tapButton(t('common.back'));
 
   await phone.tapButton(t('events.create'));
-  await capture(phone, 'form');
+  await captureScreen(phone, 'form');
   await phone.tapButton(t('events.form.publish'));
-  await capture(phone, 'form-errors');
+  await captureScreen(phone, 'form-errors');
 }
 
 defineScreenshotTour('events', async tour => {
-  const { server, world, openPhone, capture, t } = tour;
+  const { server, world, openPhone, captureScreen, t } = tour;
   const { items: events } = await world.athlete.call(eventRoutes.listNearbyEvents, {
     query: PARIS,
   });
@@ -100,17 +100,17 @@ defineScreenshotTour('events', async tour => {
 
   await phone.openLink('feed?segment=events');
   await phone.getText(events[0].title).waitFor();
-  await capture(phone, 'list');
+  await captureScreen(phone, 'list');
   await phone.setOffline(true);
   await phone.page.getByRole('radio', { name: t('events.list.joined.label') }).click();
-  await capture(phone, 'list-joined-offline');
+  await captureScreen(phone, 'list-joined-offline');
   await phone.setOffline(false);
 
   await phone.openLink(`places/${world.homePark.id}`);
   await phone.page.getByRole('tab', { name: t('places.tabs.reviews') }).waitFor();
   await phone.openTab(t('places.tabs.events'));
   await phone.getButton(t('events.create')).scrollIntoViewIfNeeded();
-  await capture(phone, 'place');
+  await captureScreen(phone, 'place');
 
   await captureEventStates(phone, events, tour);
   await captureInbox(phone, events, tour);

@@ -12,28 +12,28 @@ function scrollToText(phone, text, block = 'start') {
     .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
 }
 
-async function captureSessionScreens(phone, { capture, t, locale }) {
+async function captureSessionScreens(phone, { captureScreen, t, locale }) {
   await phone.openLink('history');
   await phone.tapButton(t('history.previousMonth'));
-  await capture(phone, 'month');
+  await captureScreen(phone, 'month');
   await scrollToText(phone, t('history.recap'));
-  await capture(phone, 'list');
+  await captureScreen(phone, 'list');
   await tapRow(phone, /min ·/);
-  await capture(phone, 'session');
+  await captureScreen(phone, 'session');
   await phone.tapButton(t('history.session.delete'));
-  await capture(phone, 'session-delete');
+  await captureScreen(phone, 'session-delete');
   await phone.tapButton(t('common.cancel'));
-  await capture(phone, 'session-end');
+  await captureScreen(phone, 'session-end');
 
   await phone.tapButton(t('common.edit'));
-  await capture(phone, 'editor');
+  await captureScreen(phone, 'editor');
   await phone.page.getByLabel(t('history.editor.duration')).fill('99999');
   await phone.tapButton(t('common.save'));
-  await capture(phone, 'editor-invalid');
+  await captureScreen(phone, 'editor-invalid');
   await phone.page.getByLabel(t('history.editor.duration')).fill('50');
   await phone.setOffline(true);
   await phone.tapButton(t('common.save'));
-  await capture(phone, 'session-offline');
+  await captureScreen(phone, 'session-offline');
 
   const { status, code, message } = sessionRefusals.unknownExercise;
   await phone.page.route(/\/api\/sessions\/[\da-f-]{36}$/, route =>
@@ -41,74 +41,74 @@ async function captureSessionScreens(phone, { capture, t, locale }) {
   );
   await phone.setOffline(false);
   await scrollToText(phone, t('history.sync.correct'), 'end');
-  await capture(phone, 'session-refused');
+  await captureScreen(phone, 'session-refused');
   await phone.tapButton(t('common.back'));
 }
 
-async function captureProgressScreens(phone, { capture, t, locale }) {
+async function captureProgressScreens(phone, { captureScreen, t, locale }) {
   await tapRow(phone, t('history.trends.title'));
-  await capture(phone, 'trends');
+  await captureScreen(phone, 'trends');
   await phone.page.getByRole('searchbox', { name: t('history.trends.search') }).fill('dip');
   await tapRow(phone, new RegExp(`^${findCatalogExercise('dip').name[locale]}`));
-  await capture(phone, 'trend');
+  await captureScreen(phone, 'trend');
   await scrollToText(phone, t('history.trends.total'), 'center');
-  await capture(phone, 'trend-list');
+  await captureScreen(phone, 'trend-list');
 
   await phone.openLink('ladders');
-  await capture(phone, 'ladders');
+  await captureScreen(phone, 'ladders');
   await tapRow(phone, LADDERS[0].name[locale]);
-  await capture(phone, 'ladder');
+  await captureScreen(phone, 'ladder');
 }
 
-async function captureImportScreens(phone, { capture, t }) {
+async function captureImportScreens(phone, { captureScreen, t }) {
   const pickText = (label, text) =>
     phone.pickFiles(() => phone.tapButton(label), buildCsvFile(text));
   const text = `${readFileSync(getWorkoutFixturePath('strong-comma'))}05/03/2026,Mix,30m,Running,1,0,0,5,1500\n05/03/2026,Mix,30m,Squat (Barbell),1,60,8\nTotal,,,,,,30`;
 
   await tapRow(phone, t('workoutImport.title'));
   await pickText(t('workoutImport.pickFile'), 'name,price\napple,3');
-  await capture(phone, 'import-error');
+  await captureScreen(phone, 'import-error');
   await pickText(t('workoutImport.pickOtherFile'), text);
-  await capture(phone, 'import-date-order');
+  await captureScreen(phone, 'import-date-order');
   await tapRow(phone, t('workoutImport.dateOrder.dayFirst'));
-  await capture(phone, 'import-preview');
+  await captureScreen(phone, 'import-preview');
   await phone.tapButton(t('workoutImport.skippedCount', { count: 2 }));
-  await capture(phone, 'import-skipped');
+  await captureScreen(phone, 'import-skipped');
   await phone.tapButton(t('common.close'));
   await tapRow(phone, /^Chest Dip/);
-  await capture(phone, 'import-match');
+  await captureScreen(phone, 'import-match');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('workoutImport.start', { count: 3 }));
   await phone.getText(t('workoutImport.doneMessage')).waitFor();
-  await capture(phone, 'import-done');
+  await captureScreen(phone, 'import-done');
   await phone.tapButton(t('common.done'));
-  await capture(phone, 'month-offline');
+  await captureScreen(phone, 'month-offline');
   await tapRow(phone, t('workoutImport.title'));
-  await capture(phone, 'import-intro');
+  await captureScreen(phone, 'import-intro');
 }
 
-async function captureEmptyStates(phone, { capture, t }) {
+async function captureEmptyStates(phone, { captureScreen, t }) {
   await phone.page.route('**/api/sessions/changes*', () => undefined);
   await phone.page.getByRole('button', { name: /Google/ }).click({ timeout: 90_000 });
   await phone.openTab(t('common.tabs.workout'));
   await phone.openLink('history');
-  await capture(phone, 'loading');
+  await captureScreen(phone, 'loading');
   await phone.setOffline(true);
   await phone.restartApp();
   await phone.openTab(t('common.tabs.workout'));
   await phone.openLink('history');
-  await capture(phone, 'empty-offline');
+  await captureScreen(phone, 'empty-offline');
 }
 
 defineScreenshotTour('history', async tour => {
-  const { server, world, openPhone, capture, t } = tour;
+  const { server, world, openPhone, captureScreen, t } = tour;
   await server.grantPro(world.athlete.id);
   const phone = await openPhone({ athlete: world.athlete });
   await phone.openTab(t('common.tabs.workout'));
   await phone.getText(t('history.cards.lastWorkout')).last().waitFor();
-  await capture(phone, 'workout-streak');
+  await captureScreen(phone, 'workout-streak');
   await scrollToText(phone, t('history.cards.lastWorkout'), 'center');
-  await capture(phone, 'workout-tiles');
+  await captureScreen(phone, 'workout-tiles');
   await captureSessionScreens(phone, tour);
   await captureProgressScreens(phone, tour);
 

@@ -14,7 +14,7 @@ function insertParksAcrossFrance(db) {
   );
 }
 
-defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('map', async ({ server, world, openPhone, captureScreen, t }) => {
   await insertParksAcrossFrance(server.db);
   await server.insertPlace({
     name: 'Cour des Dips (demo)',
@@ -29,7 +29,7 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
   async function captureMap(mapPhone, name) {
     await mapPhone.page.waitForTimeout(MAP_DRAW_DELAY_MS);
     await mapPhone.page.locator('[data-drawn]').waitFor();
-    await capture(mapPhone, name);
+    await captureScreen(mapPhone, name);
   }
 
   async function openNearbyParks() {
@@ -39,35 +39,35 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
 
   await captureMap(phone, 'home');
   await phone.tapButton(t('map.nearest.aroundYou'));
-  await capture(phone, 'nearest');
+  await captureScreen(phone, 'nearest');
   await phone.tapButton(t('map.nearest.aroundYou'));
 
   await phone.tapButton(t('map.credits.short'));
-  await capture(phone, 'credits');
+  await captureScreen(phone, 'credits');
   await phone.tapButton(t('common.close'));
 
   await phone.tapButton(t('map.filters.title'));
   for (const name of [t('common.equipment.rings'), t('common.amenities.parking')]) {
     await page.getByRole('dialog').getByRole('checkbox', { name }).click();
   }
-  await capture(phone, 'filters');
+  await captureScreen(phone, 'filters');
   await phone.tapButton(t('map.filters.apply'));
-  await capture(phone, 'no-match');
+  await captureScreen(phone, 'no-match');
   await phone.tapButton(t('map.filters.clear'));
 
   await page.getByRole('searchbox').click();
-  await capture(phone, 'search-start');
+  await captureScreen(phone, 'search-start');
   await page.getByRole('searchbox').fill('zzqqx');
   await phone.getText(t('map.search.emptyTitle')).waitFor();
-  await capture(phone, 'search-empty');
+  await captureScreen(phone, 'search-empty');
   await page.getByRole('searchbox').fill('lyon');
   await phone.getText(t('map.search.towns')).waitFor();
-  await capture(phone, 'search');
+  await captureScreen(phone, 'search');
   await phone.tapButton(t('common.back'));
 
   await openNearbyParks();
   await phone.getText(world.homePark.name).waitFor();
-  await capture(phone, 'nearby-parks');
+  await captureScreen(phone, 'nearby-parks');
 
   await phone.setOffline(true);
   await phone.restartApp();
@@ -89,7 +89,7 @@ defineScreenshotTour('map', async ({ server, world, openPhone, capture, t }) => 
   await captureMap(phone, 'empty');
   await openNearbyParks();
   await phone.getText(t('map.nearbyParks.emptyTitle')).waitFor();
-  await capture(phone, 'nearby-parks-empty');
+  await captureScreen(phone, 'nearby-parks-empty');
 
   const deniedPhone = await openPhone({
     athlete: world.otherAthletes[0],

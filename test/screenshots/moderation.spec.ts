@@ -1,6 +1,6 @@
 import { defineScreenshotTour } from '../support/screenshots';
 
-defineScreenshotTour('moderation', async ({ world, openPhone, capture, t }) => {
+defineScreenshotTour('moderation', async ({ world, openPhone, captureScreen, t }) => {
   const phone = await openPhone({ athlete: world.moderator });
   const { page } = phone;
   const selectQueue = queue =>
@@ -8,11 +8,11 @@ defineScreenshotTour('moderation', async ({ world, openPhone, capture, t }) => {
   async function captureQueue(queue) {
     await selectQueue(queue);
     await page.getByRole('progressbar', { name: t('common.loading') }).waitFor({ state: 'hidden' });
-    await capture(phone, queue);
+    await captureScreen(phone, queue);
   }
   async function captureSheet(buttonName, name) {
     await phone.tapButton(buttonName);
-    await capture(phone, name);
+    await captureScreen(phone, name);
     await phone.tapButton(t('common.close'));
   }
 
@@ -22,7 +22,7 @@ defineScreenshotTour('moderation', async ({ world, openPhone, capture, t }) => {
   await captureSheet(t('moderation.showMap'), 'map');
   await captureSheet(t('moderation.reject'), 'reason');
   await captureSheet(t('moderation.merge.action'), 'merge');
-  await capture(phone, 'duplicate');
+  await captureScreen(phone, 'duplicate');
   await captureQueue('corrections');
   await captureQueue('reports');
   await captureSheet(t('moderation.approve'), 'notice');
@@ -30,14 +30,14 @@ defineScreenshotTour('moderation', async ({ world, openPhone, capture, t }) => {
 
   await phone.setOffline(true);
   await selectQueue('photos');
-  await capture(phone, 'offline');
+  await captureScreen(phone, 'offline');
   await phone.setOffline(false);
   await captureQueue('photos');
   await phone.tapButton(t('moderation.approve'));
   await phone.getText(t('moderation.emptyTitle')).waitFor();
   await phone.getText(t('moderation.decided')).waitFor({ state: 'hidden' });
-  await capture(phone, 'empty');
+  await captureScreen(phone, 'empty');
 
   await phone.tapButton(t('moderation.log.title'));
-  await capture(phone, 'log');
+  await captureScreen(phone, 'log');
 });

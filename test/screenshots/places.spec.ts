@@ -23,38 +23,38 @@ async function pickPhotos(phone, t, photoCount) {
   );
 }
 
-defineScreenshotTour('place', async ({ world, openPhone, capture, t }) => {
+defineScreenshotTour('place', async ({ world, openPhone, captureScreen, t }) => {
   const phone = await openPhone({ athlete: world.athlete });
   const { page } = phone;
   const reviewsTab = page.getByRole('tab', { name: t('places.tabs.reviews') });
   async function captureSheet(buttonName, name) {
     await phone.tapButton(buttonName);
-    await capture(phone, name);
+    await captureScreen(phone, name);
     await phone.tapButton(t('common.close'));
   }
 
   await phone.openLink(`places/${world.otherPlaces[0].id}`);
   await phone.getButton(t('places.votes.action')).waitFor();
-  await capture(phone, 'notices');
+  await captureScreen(phone, 'notices');
 
   await phone.openLink(`places/${world.homePark.id}`);
   await phone.getButton(t('places.favorites.add')).waitFor();
-  await capture(phone, 'top');
+  await captureScreen(phone, 'top');
   await phone.tapButton(t('places.photos.item', { number: 1 }));
   await phone.tapButton(t('places.photos.next'));
   await phone.getText(t('places.photos.position', { number: 2, total: 3 })).waitFor();
-  await capture(phone, 'gallery');
+  await captureScreen(phone, 'gallery');
   await phone.tapButton(t('common.back'));
 
   await scrollToTop(phone.getButton(t('places.votes.action')));
-  await capture(phone, 'facilities');
+  await captureScreen(phone, 'facilities');
   await captureSheet(t('places.votes.action'), 'votes');
   await captureSheet(t('places.report.action'), 'report');
   await captureSheet(t('places.photos.action'), 'add-photos');
   await phone.tapButton(t('places.correction.action'));
-  await capture(phone, 'correction');
+  await captureScreen(phone, 'correction');
   await selectRadio(phone, t('places.correction.kinds.duplicate'));
-  await capture(phone, 'correction-duplicate');
+  await captureScreen(phone, 'correction-duplicate');
   await phone.tapButton(t('common.back'));
   await phone.tapButton(t('common.discard.confirm'));
 
@@ -62,76 +62,76 @@ defineScreenshotTour('place', async ({ world, openPhone, capture, t }) => {
     await phone.openTab(t(`places.tabs.${tab}`));
     await page.getByRole('progressbar', { name: t('common.loading') }).waitFor({ state: 'hidden' });
     await scrollToTop(reviewsTab);
-    await capture(phone, tab);
+    await captureScreen(phone, tab);
   }
 
   await phone.setOffline(true);
   await selectRadio(phone, t('places.reviews.stars', { count: 4 }));
   await page.getByLabel(t('places.reviews.text')).fill('Barres neuves, bon grip.');
-  await capture(phone, 'review-form');
+  await captureScreen(phone, 'review-form');
   await phone.tapButton(t('common.save'));
-  await capture(phone, 'review-queued');
+  await captureScreen(phone, 'review-queued');
 
   await phone.setControls({ position: offsetNorth(world.homePark, 500) });
   await phone.tapButton(t('places.checkIn.action'));
-  await capture(phone, 'check-in-too-far');
+  await captureScreen(phone, 'check-in-too-far');
   await phone.setControls({ position: offsetNorth(world.homePark, 20) });
   await phone.tapButton(t('common.retry'));
-  await capture(phone, 'check-in-audience');
+  await captureScreen(phone, 'check-in-audience');
   await phone.tapButton(t('places.checkIn.confirm'));
-  await capture(phone, 'check-in-queued');
+  await captureScreen(phone, 'check-in-queued');
   await phone.setOffline(false);
   await page.getByText(t('places.checkIn.earned', { xp: 5 })).waitFor();
-  await capture(phone, 'check-in-done');
+  await captureScreen(phone, 'check-in-done');
 });
 
-defineScreenshotTour('add-place', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('add-place', async ({ server, world, openPhone, captureScreen, t }) => {
   await insertTestTowns(server);
   const controls = { position: offsetNorth(world.homePark, 10), cameraPermission: 'denied' };
   const phone = await openPhone({ athlete: world.athlete, controls });
   const { page } = phone;
 
   await phone.tapButton(t('map.addPlace'));
-  await capture(phone, 'empty');
+  await captureScreen(phone, 'empty');
   await selectRadio(phone, t('places.types.gym'));
   await page.getByLabel(t('places.form.mapLink')).fill('https://maps.app.goo.gl/AbCdEf123');
-  await capture(phone, 'short-link');
+  await captureScreen(phone, 'short-link');
   await selectRadio(phone, t('places.types.park'));
   await page.getByLabel(t('places.form.name'), { exact: true }).fill('Parvis des Dips (demo)');
   await page.getByRole('checkbox', { name: t('common.equipment.dips') }).click();
   await phone.tapButton(t('places.photos.pick'));
   await phone.tapButton(t('places.picker.photo.camera'));
-  await capture(phone, 'camera-denied');
+  await captureScreen(phone, 'camera-denied');
   await pickPhotos(phone, t, 2);
 
   const stalledUpload = new Promise(resolve => page.route('**/api/media', resolve, { times: 1 }));
   await phone.tapButton(t('places.add.submit'));
   await phone.getButton(t('places.duplicate.open')).waitFor();
-  await capture(phone, 'duplicate');
+  await captureScreen(phone, 'duplicate');
   await phone.tapButton(t('places.duplicate.addAnyway'));
   const uploadRoute = await stalledUpload;
-  await capture(phone, 'uploading');
+  await captureScreen(phone, 'uploading');
   await uploadRoute.abort();
-  await capture(phone, 'upload-failed');
+  await captureScreen(phone, 'upload-failed');
   await phone.tapButton(t('common.retry'));
   await phone.getText(t('places.pendingMessage')).waitFor();
-  await capture(phone, 'pending');
+  await captureScreen(phone, 'pending');
 
   await phone.getText(t('places.add.sent')).waitFor({ state: 'hidden' });
   for (const path of ['submissions', 'favorites']) {
     await phone.openLink(path);
     await page.getByRole('progressbar', { name: t('common.loading') }).waitFor({ state: 'hidden' });
-    await capture(phone, path);
+    await captureScreen(phone, path);
   }
 });
 
-defineScreenshotTour('place-states', async ({ server, world, openPhone, capture, t }) => {
+defineScreenshotTour('place-states', async ({ server, world, openPhone, captureScreen, t }) => {
   const phone = await openPhone({ athlete: await server.createAthlete() });
   await phone.getText(world.homePark.name).waitFor();
   for (const path of ['submissions', 'favorites']) {
     await phone.openLink(path);
     await phone.getText(t(`places.${path}.emptyTitle`)).waitFor();
-    await capture(phone, `${path}-empty`);
+    await captureScreen(phone, `${path}-empty`);
   }
 
   const gym = await server.insertPlace({
@@ -145,23 +145,23 @@ defineScreenshotTour('place-states', async ({ server, world, openPhone, capture,
   });
   await phone.page.route(`**/api/places/${gym.id}`, () => undefined);
   await phone.openLink(`places/${gym.id}`);
-  await capture(phone, 'loading');
+  await captureScreen(phone, 'loading');
   await phone.page.unrouteAll();
   await phone.getButton(t('places.votes.action')).waitFor();
-  await capture(phone, 'import');
+  await captureScreen(phone, 'import');
 
   await phone.openLink('places/00000000-0000-4000-8000-000000000000');
   await phone.getText(t('places.unavailable.title')).waitFor();
-  await capture(phone, 'unavailable');
+  await captureScreen(phone, 'unavailable');
 
   await phone.setOffline(true);
   await phone.openLink(`places/${world.homePark.id}`);
-  await capture(phone, 'offline');
+  await captureScreen(phone, 'offline');
 
   const guestPhone = await openPhone();
   await guestPhone.tapButton(t('accounts.signIn.guest'));
   await guestPhone.page.getByRole('tablist').waitFor();
   await guestPhone.openLink(`places/${world.homePark.id}`);
   await scrollToTop(guestPhone.getText(t('places.guestTitle')));
-  await capture(guestPhone, 'guest');
+  await captureScreen(guestPhone, 'guest');
 });

@@ -1,13 +1,13 @@
 import { defineScreenshotTour } from '../support/screenshots';
 
-defineScreenshotTour('pro', async ({ server, openPhone, capture, t }) => {
+defineScreenshotTour('pro', async ({ server, openPhone, captureScreen, t }) => {
   const athlete = await server.createAthlete();
   const phone = await openPhone({ athlete, controls: { storeStatus: 'stalled' } });
   const { page } = phone;
 
   async function captureText(text, name) {
     await phone.getText(text).scrollIntoViewIfNeeded();
-    await capture(phone, name);
+    await captureScreen(phone, name);
   }
 
   async function purchasePlan(purchaseOutcome) {
@@ -20,7 +20,7 @@ defineScreenshotTour('pro', async ({ server, openPhone, capture, t }) => {
 
   await phone.setControls({ storeStatus: 'available' });
   await page.getByRole('radiogroup').waitFor();
-  await capture(phone, 'offer');
+  await captureScreen(phone, 'offer');
   await captureText(t('pro.privacy'), 'terms');
 
   await purchasePlan('pending');

@@ -31,7 +31,7 @@ async function createTrainedAthlete(server) {
 }
 
 /** Opens the Workout tab, and returns the steps that the tours share. */
-async function openWorkoutTab({ openPhone, capture, t, locale }, athlete) {
+async function openWorkoutTab({ openPhone, captureScreen, t, locale }, athlete) {
   const phone = await openPhone({ athlete });
   const getName = exerciseId => findCatalogExercise(exerciseId).name[locale];
   const tapLabel = (key, values?) => phone.tapButton(t(key, values));
@@ -40,7 +40,7 @@ async function openWorkoutTab({ openPhone, capture, t, locale }, athlete) {
     phone,
     getName,
     tapLabel,
-    captureScreen: name => capture(phone, name),
+    captureScreen: name => captureScreen(phone, name),
     async addExercise(exerciseId) {
       await tapLabel('training.addExercise');
       await phone.page
@@ -176,7 +176,7 @@ defineScreenshotTour('start', async tour => {
   await captureScreen('train-here-swap');
 });
 
-defineScreenshotTour('train-here', async ({ server, openPhone, capture, t }) => {
+defineScreenshotTour('train-here', async ({ server, openPhone, captureScreen, t }) => {
   // Opened through a merged duplicate and far from the map's view, the place is in no cache.
   const place = await server.insertPlace({ lat: 43.3, lon: 5.4 });
   const duplicate = await server.insertPlace({ status: 'rejected', mergedIntoId: place.id });
@@ -187,16 +187,16 @@ defineScreenshotTour('train-here', async ({ server, openPhone, capture, t }) => 
   const stalledRoutes = [];
   await phone.page.route(placeUrlPattern, route => stalledRoutes.push(route));
   await phone.tapButton(new RegExp(`^${t('places.trainHere')}`));
-  await capture(phone, 'loading');
+  await captureScreen(phone, 'loading');
 
   await phone.setOffline(true);
   await Promise.all(stalledRoutes.map(route => route.abort()));
   await phone.getText(t('workout.trainHere.unknownEquipment')).waitFor();
-  await capture(phone, 'offline');
+  await captureScreen(phone, 'offline');
 
   await phone.page.unrouteAll();
   await server.db.deleteFrom('places').where('id', 'in', [place.id, duplicate.id]).execute();
   await phone.setOffline(false);
   await phone.getText(t('places.unavailable.title')).waitFor();
-  await capture(phone, 'error');
+  await captureScreen(phone, 'error');
 });

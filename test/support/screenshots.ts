@@ -31,7 +31,7 @@ async function findSeriousViolations(page) {
 }
 
 /**
- * Runs `tour` once per variant on the demo data. The tour calls `capture(phone, name)` on each
+ * Runs `tour` once per variant on the demo data. The tour calls `captureScreen(phone, name)` on each
  * screen and state, which saves a picture and checks it with axe.
  */
 export function defineScreenshotTour(area, tour) {
@@ -44,7 +44,7 @@ export function defineScreenshotTour(area, tour) {
         return openPhone({ locale, viewport, colorScheme: theme, ...options });
       }
 
-      async function capture({ page }, name) {
+      async function captureScreen({ page }, name) {
         await page.waitForTimeout(SETTLE_DELAY_MS);
         if (hasLargeText) {
           await page.evaluate(applyLargeText);
@@ -58,7 +58,7 @@ export function defineScreenshotTour(area, tour) {
         server,
         world,
         openPhone: openVariantPhone,
-        capture,
+        captureScreen,
         t: createTranslator(locale).t,
         locale,
       });

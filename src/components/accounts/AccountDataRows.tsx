@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useDeleteAccount, useExportAccount } from '../../api/accounts';
 import { useExportWorkouts } from '../../api/sessions';
 import { useAsyncAction } from '../../utils/useAsyncAction';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { DeleteIcon } from '../icons/DeleteIcon';
 import { DownloadIcon } from '../icons/DownloadIcon';
 import { ListIcon } from '../icons/ListIcon';
@@ -45,7 +45,7 @@ export function AccountDataRows(): ReactElement {
         />
       </ListGroup>
       {isConfirmingDeletion && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('settings.deletion.title')}
           message={t('settings.deletion.message')}
           confirmLabel={t('settings.deletion.confirm')}

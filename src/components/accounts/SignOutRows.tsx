@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOutEverywhere } from '../../api/accounts';
 import { useAuth } from '../../context/AuthContext';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { ShieldIcon } from '../icons/ShieldIcon';
 import { SignOutIcon } from '../icons/SignOutIcon';
 import { ListGroup, ListRow } from '../ListRow';
@@ -32,7 +32,7 @@ export function SignOutRows(): ReactElement {
         />
       </ListGroup>
       {scope && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t(`settings.signOut.${scope}`)}
           message={t('settings.signOut.message')}
           confirmLabel={t(`settings.signOut.${scope}`)}

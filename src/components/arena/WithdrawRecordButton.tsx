@@ -4,7 +4,7 @@ import { useWithdrawRecord } from '../../api/records';
 import { useToast } from '../../context/ToastContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 
 interface Props {
   recordId: string;
@@ -40,7 +40,7 @@ export function WithdrawRecordButton({ recordId }: Props): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('arena.record.withdrawTitle')}
           message={t('arena.record.withdrawMessage')}
           confirmLabel={t('arena.record.withdraw')}

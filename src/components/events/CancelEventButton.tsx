@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventMutation } from '../../api/events';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 
 interface Props {
   eventId: string;
@@ -22,7 +22,7 @@ export function CancelEventButton({ eventId }: Props): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('events.cancel.title')}
           message={t('events.cancel.message')}
           confirmLabel={t('events.cancel.action')}

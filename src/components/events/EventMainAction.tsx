@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEventMutation } from '../../api/events';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { BellIcon } from '../icons/BellIcon';
 import { EditIcon } from '../icons/EditIcon';
 import type { EventState } from './eventState';
@@ -27,7 +27,7 @@ function LeaveButton({ eventId }: { eventId: string }): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('events.leave.title')}
           message={t('events.leave.message')}
           confirmLabel={t('events.leave.action')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/hooks';
 import { useDecision } from '../../api/moderation';
 import { useFormatters } from '../../i18n/format';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { Text } from '../Text';
 import { DecisionCard } from './DecisionCard';
 import { DetailField } from './DetailField';
@@ -76,7 +76,7 @@ function PendingCorrectionCard({ item }: Props): ReactElement {
     >
       <ProposedChanges item={item} />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t(`moderation.${effect}.title`)}
           message={t(`moderation.${effect}.message`, {
             name: formatPlaceName(item.duplicateOf ?? item.place),

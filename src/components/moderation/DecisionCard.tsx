@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import { useFormatters } from '../../i18n/format';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { space } from '../../theme';
+import { AthleteName } from '../AthleteName';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { PLACE_TYPE_ICONS } from '../icons/placeIcons';
@@ -46,11 +47,15 @@ export function DecisionCard({
         icon={PLACE_TYPE_ICONS[place.type]}
         color={PLACE_TYPE_COLORS[place.type]}
         title={formatPlaceName(place)}
-        subtitle={`${author?.displayName ?? t('common.formerAthlete')} · ${formatRelativeTime(item.createdAt)}`}
+        subtitle={formatRelativeTime(item.createdAt)}
         onPress={() => navigation.push('Place', { placeId: place.id })}
       />
       <Divider />
       <Body $gap={space.x3}>
+        <AthleteName
+          athlete={author ?? { displayName: t('common.formerAthlete'), isPro: false }}
+          variant="captionStrong"
+        />
         {children}
         <Row $wrap $gap={space.x2}>
           <Button

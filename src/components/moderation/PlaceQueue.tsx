@@ -8,7 +8,7 @@ import { useApiList } from '../../api/hooks';
 import { useDecision } from '../../api/moderation';
 import { useFormatters } from '../../i18n/format';
 import { Banner } from '../Banner';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { EquipmentField } from '../EquipmentField';
 import { CheckIcon } from '../icons/CheckIcon';
 import { CloseIcon } from '../icons/CloseIcon';
@@ -81,7 +81,7 @@ function PendingPlaceCard({ item }: { item: PendingPlace }): ReactElement {
       )}
       <MapPreviewButton subject={item.place} references={item.duplicates} />
       {mergeTarget && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('moderation.merge.title')}
           message={t('moderation.merge.message', { name: formatPlaceName(mergeTarget) })}
           confirmLabel={t('moderation.merge.action')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafetyMutation } from '../../api/safety';
 import { useUser } from '../../context/AuthContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 import { BlockIcon } from '../icons/BlockIcon';
 import { FlagIcon } from '../icons/FlagIcon';
@@ -69,7 +69,7 @@ export function AthleteMenu({ athlete: { id, displayName: name } }: Props): Reac
         <ReportSheet target={{ kind: 'athlete', id }} onClose={closeSheet} />
       )}
       {openSheet === 'block' && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('safety.block.title', { name })}
           message={t('safety.block.message')}
           confirmLabel={t('safety.block.action')}

@@ -6,7 +6,7 @@ import { useMyReview } from '../../api/reviews';
 import { useToast } from '../../context/ToastContext';
 import { space } from '../../theme';
 import { Card } from '../Card';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 import { DeleteIcon } from '../icons/DeleteIcon';
 import { EditIcon } from '../icons/EditIcon';
@@ -64,7 +64,7 @@ export function MyReviewCard({ place }: { place: Place }): ReactElement {
         <ReviewSheet initialContent={draft} onSave={saveReview} onClose={() => setDraft(null)} />
       )}
       {isConfirmingDeletion && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('places.reviews.deleteTitle')}
           message={t('places.reviews.deleteMessage')}
           confirmLabel={t('common.delete')}

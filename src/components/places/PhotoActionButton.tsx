@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/hooks';
 import { PLACE_READ_ROUTES } from '../../api/places';
 import { useAccountGuard } from '../../navigation/useAccountGuard';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 import { DeleteIcon } from '../icons/DeleteIcon';
 import { FlagIcon } from '../icons/FlagIcon';
@@ -36,7 +36,7 @@ export function PhotoActionButton({ photo, onDeleted }: Props): ReactElement | n
       <>
         <IconButton icon={DeleteIcon} label={t('places.photos.delete')} onPress={openSheet} />
         {isSheetOpen && (
-          <ConfirmSheet
+          <ConfirmationSheet
             title={t('places.photos.deleteTitle')}
             message={t('places.photos.deleteMessage')}
             confirmLabel={t('common.delete')}

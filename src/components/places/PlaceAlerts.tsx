@@ -7,7 +7,7 @@ import { useApiMutation } from '../../api/hooks';
 import { useAuth } from '../../context/AuthContext';
 import { useFormatters } from '../../i18n/format';
 import { Banner } from '../Banner';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { BlockIcon } from '../icons/BlockIcon';
 import { ClockIcon } from '../icons/ClockIcon';
 import { FlagIcon } from '../icons/FlagIcon';
@@ -48,7 +48,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
         action={isModerator ? endAction : undefined}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('moderation.notice.endTitle')}
           message={t('moderation.notice.endMessage')}
           confirmLabel={endAction.label}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { CheckIcon } from '../../components/icons/CheckIcon';
 import { Row } from '../../components/Layout';
@@ -82,7 +82,7 @@ export function OfflineQueueScreen({ navigation }: ScreenProps<'OfflineQueue'>):
         }
       />
       {keyToDiscard !== null && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('settings.queue.discardTitle')}
           message={t('settings.queue.discardMessage')}
           confirmLabel={t('common.delete')}

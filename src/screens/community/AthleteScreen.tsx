@@ -15,7 +15,7 @@ import { ShareIcon } from '../../components/icons/ShareIcon';
 import { AthleteMenu } from '../../components/people/AthleteMenu';
 import { FollowButton } from '../../components/people/FollowButton';
 import { useShareProfile } from '../../components/people/useShareProfile';
-import { BadgeGrid } from '../../components/profile/BadgeGrid';
+import { BadgeCollection } from '../../components/profile/BadgeCollection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/Screen';
@@ -119,7 +119,7 @@ export function AthleteScreen({ navigation, route }: ScreenProps<'Athlete'>): Re
               <FollowButton person={profile} />
             </ProfileCard>
             <AthleteRecords userId={userId} />
-            <BadgeGrid userId={userId} />
+            <BadgeCollection userId={userId} />
             <RecentActivities userId={userId} />
           </>
         )}

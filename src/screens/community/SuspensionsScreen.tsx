@@ -5,7 +5,7 @@ import { useApiList } from '../../api/hooks';
 import { useSafetyMutation } from '../../api/safety';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ShieldIcon } from '../../components/icons/ShieldIcon';
 import { PagedList } from '../../components/List';
@@ -34,7 +34,7 @@ function SuspensionCard({ athlete, reason }: Suspension): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('safety.suspension.liftTitle', { name: athlete.displayName })}
           message={t('safety.suspension.liftMessage')}
           confirmLabel={t('safety.suspension.lift')}

@@ -3,7 +3,7 @@ import { XP_AWARDS } from '@traction/core/xp';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ExerciseSetsCard } from '../../components/history/ExerciseSetsCard';
 import { SessionOverview } from '../../components/history/SessionOverview';
 import { SessionPlaceholder } from '../../components/history/SessionPlaceholder';
@@ -105,7 +105,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): Re
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('history.session.deleteTitle')}
           message={
             session.importId

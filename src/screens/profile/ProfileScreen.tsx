@@ -10,7 +10,7 @@ import { SettingsIcon } from '../../components/icons/SettingsIcon';
 import { ShareIcon } from '../../components/icons/ShareIcon';
 import { ShieldIcon } from '../../components/icons/ShieldIcon';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { BadgeGrid } from '../../components/profile/BadgeGrid';
+import { BadgeCollection } from '../../components/profile/BadgeCollection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { ScrollScreen } from '../../components/Screen';
 import { useAccount } from '../../context/AccountContext';
@@ -74,7 +74,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         />
       </ListGroup>
       <AthleteRecords userId={user.id} />
-      <BadgeGrid userId={user.id} />
+      <BadgeCollection userId={user.id} />
     </ScrollScreen>
   );
 }

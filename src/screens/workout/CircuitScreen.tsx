@@ -26,7 +26,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { ExercisePickerSheet } from '../../components/workout/ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../../components/workout/ExerciseChoiceSheet';
 import { DurationStepper, ValueStepper } from '../../components/workout/numbers/setSteppers';
 import { Stepper, type NumberUpdate } from '../../components/workout/numbers/Stepper';
 import { useExerciseText } from '../../components/workout/useExerciseText';
@@ -171,7 +171,7 @@ export function CircuitScreen({ navigation }: ScreenProps<'Circuit'>): ReactElem
           onPress={() => setIsPicking(true)}
         />
       )}
-      {isPicking && <ExercisePickerSheet onSelect={addItem} onClose={() => setIsPicking(false)} />}
+      {isPicking && <ExerciseChoiceSheet onSelect={addItem} onClose={() => setIsPicking(false)} />}
       <DiscardGuard hasUnsavedChanges={items.length > 0 && !isStarting} />
     </ScrollScreen>
   );

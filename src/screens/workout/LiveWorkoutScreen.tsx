@@ -3,10 +3,10 @@ import { countSets, findEntry } from '@traction/core/workout/liveWorkout';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Glow } from '../../components/Glow';
 import { Page } from '../../components/Layout';
-import { ExercisePickerSheet } from '../../components/workout/ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../../components/workout/ExerciseChoiceSheet';
 import { CircuitCountdown } from '../../components/workout/live/CircuitCountdown';
 import { EntryList } from '../../components/workout/live/EntryList';
 import { EntryMenu } from '../../components/workout/live/EntryMenu';
@@ -101,7 +101,7 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
         <EntryMenu workout={workout} entry={menuEntry} onClose={() => setMenuEntryId(null)} />
       )}
       {openSheet === 'picker' && (
-        <ExercisePickerSheet onSelect={addExercise} onClose={closeSheet} />
+        <ExerciseChoiceSheet onSelect={addExercise} onClose={closeSheet} />
       )}
       {openSheet === 'finish' && hasSets && (
         <FinishSheet
@@ -112,7 +112,7 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>): R
         />
       )}
       {openSheet === 'finish' && !hasSets && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('workout.finish.noSetsTitle')}
           message={t('workout.finish.noSetsMessage')}
           confirmLabel={t('workout.live.discard')}

@@ -3,7 +3,7 @@ import { toPlanInput } from '@traction/core/catalog/custom';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { EditIcon } from '../../components/icons/EditIcon';
@@ -80,7 +80,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
         />
       )}
       {isDeleting && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('training.plans.deleteTitle')}
           message={t('training.plans.deleteMessage')}
           confirmLabel={t('common.delete')}

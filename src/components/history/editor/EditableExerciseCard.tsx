@@ -13,7 +13,7 @@ import { MoreIcon } from '../../icons/MoreIcon';
 import { SwapIcon } from '../../icons/SwapIcon';
 import { Column } from '../../Layout';
 import { MenuSheet } from '../../MenuSheet';
-import { ExercisePickerSheet } from '../../workout/ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../../workout/ExerciseChoiceSheet';
 import { SetEditorSheet } from '../../workout/SetEditorSheet';
 import { useExerciseText } from '../../workout/useExerciseText';
 import { ExerciseSetsCard } from '../ExerciseSetsCard';
@@ -109,7 +109,7 @@ export function EditableExerciseCard({ exerciseId, sets, onChange }: Props): Rea
         <MenuSheet title={name} items={menuItems} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'picker' && (
-        <ExercisePickerSheet
+        <ExerciseChoiceSheet
           title={t('history.editor.replace')}
           onSelect={replaceExercise}
           onClose={() => setOpenSheet(null)}

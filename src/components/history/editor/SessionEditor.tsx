@@ -20,7 +20,7 @@ import { AddIcon } from '../../icons/AddIcon';
 import { ScrollScreen } from '../../Screen';
 import { SectionLabel } from '../../SectionLabel';
 import { FormTextField } from '../../TextField';
-import { ExercisePickerSheet } from '../../workout/ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../../workout/ExerciseChoiceSheet';
 import { useSessionTitle } from '../useSessionTitle';
 import { EditableExerciseCard } from './EditableExerciseCard';
 import { StartField } from './StartField';
@@ -110,7 +110,7 @@ export function SessionEditor({ title, session }: Props): ReactElement {
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <ExercisePickerSheet onSelect={addExercise} onClose={() => setIsPicking(false)} />
+        <ExerciseChoiceSheet onSelect={addExercise} onClose={() => setIsPicking(false)} />
       )}
       <DiscardGuard hasUnsavedChanges={formState.isDirty && !formState.isSubmitting} />
     </ScrollScreen>

@@ -9,7 +9,7 @@ import { MagnifierIcon } from '../../icons/MagnifierIcon';
 import { Column } from '../../Layout';
 import { ListGroup, ListRow } from '../../ListRow';
 import { MenuSheet } from '../../MenuSheet';
-import { ExercisePickerSheet } from '../../workout/ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../../workout/ExerciseChoiceSheet';
 import { useExerciseText } from '../../workout/useExerciseText';
 
 interface Props {
@@ -57,7 +57,7 @@ export function MatchRow({
         <MenuSheet title={name} items={menuItems} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'picker' && (
-        <ExercisePickerSheet
+        <ExerciseChoiceSheet
           title={name}
           onSelect={selectExercise}
           onClose={() => setOpenSheet(null)}

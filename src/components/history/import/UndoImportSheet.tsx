@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../../../context/HistoryContext';
 import { useToast } from '../../../context/ToastContext';
-import { ConfirmSheet } from '../../ConfirmSheet';
+import { ConfirmationSheet } from '../../ConfirmationSheet';
 
 interface Props {
   importId: string;
@@ -21,7 +21,7 @@ export function UndoImportSheet({ importId, onClose }: Props): ReactElement {
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmationSheet
       title={t('workoutImport.undoTitle')}
       message={t('workoutImport.undoMessage')}
       confirmLabel={t('workoutImport.undoConfirm')}

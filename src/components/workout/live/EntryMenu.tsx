@@ -25,7 +25,7 @@ import { Sheet } from '../../Sheet';
 import { RestStepper } from '../numbers/setSteppers';
 import type { NumberUpdate } from '../numbers/Stepper';
 import { OrderActions } from '../OrderActions';
-import { SwapSheet } from '../SwapSheet';
+import { ReplacementSheet } from '../ReplacementSheet';
 import { useExerciseText } from '../useExerciseText';
 
 interface Props {
@@ -104,7 +104,7 @@ export function EntryMenu({ workout, entry, onClose }: Props): ReactElement {
         onRemove={removeExercise}
       />
       {exercise && isSwapping && (
-        <SwapSheet
+        <ReplacementSheet
           exercise={exercise}
           equipment={workout.equipment}
           onSelect={replacement => swapExercise(exercise, replacement)}

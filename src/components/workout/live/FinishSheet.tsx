@@ -8,7 +8,7 @@ import { useFormatters } from '../../../i18n/format';
 import { useValidatedForm } from '../../../i18n/useValidatedForm';
 import { Banner } from '../../Banner';
 import { Button } from '../../Button';
-import { ConfirmSheet } from '../../ConfirmSheet';
+import { ConfirmationSheet } from '../../ConfirmationSheet';
 import { FormSheet } from '../../DiscardGuard';
 import { ClockIcon } from '../../icons/ClockIcon';
 import { Text } from '../../Text';
@@ -98,7 +98,7 @@ export function FinishSheet({ workout, onFinish, onDiscard, onClose }: Props): R
         enterKeyHint="done"
       />
       {isDiscarding && (
-        <ConfirmSheet
+        <ConfirmationSheet
           title={t('workout.live.discardTitle')}
           message={t('workout.live.discardMessage')}
           confirmLabel={t('workout.live.discard')}

@@ -9,7 +9,7 @@ import { CheckIcon } from '../../icons/CheckIcon';
 import { Sheet } from '../../Sheet';
 import { Text } from '../../Text';
 import { useExerciseText } from '../useExerciseText';
-import { ProgressRing } from './ProgressRing';
+import { CircularProgress } from './CircularProgress';
 import { useClock } from './useClock';
 import { useSetActions } from './useSetActions';
 
@@ -51,14 +51,14 @@ export function HoldSheet({ entry, timer }: Props): ReactElement {
       <Text variant="eyebrow" color={color} align="center">
         {t(`workout.hold.${isLeadIn ? 'leadIn' : holdStatus}`)}
       </Text>
-      <ProgressRing fraction={heldSec / timer.targetSec} color={color}>
+      <CircularProgress fraction={heldSec / timer.targetSec} color={color}>
         <Text role="timer" variant="display" tabular>
           {isLeadIn ? getRemainingSec(timer.startsAtMs, nowMs) : formatClock(heldSec)}
         </Text>
         <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
           {t('workout.hold.target', { count: timer.targetSec })}
         </Text>
-      </ProgressRing>
+      </CircularProgress>
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { EditIcon } from '../../icons/EditIcon';
 import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { FormTextField } from '../../TextField';
-import { ExercisePickerSheet } from '../ExercisePickerSheet';
+import { ExerciseChoiceSheet } from '../ExerciseChoiceSheet';
 import type { PlanFormControl } from './planForm';
 import { PlanItemList } from './PlanItemList';
 import { PlanItemSheet } from './PlanItemSheet';
@@ -76,7 +76,7 @@ export function PlanDayEditor({ control, dayIndex, onRemove }: Props): ReactElem
         )}
       </Row>
       {isPicking && (
-        <ExercisePickerSheet
+        <ExerciseChoiceSheet
           onSelect={exercise => field.onChange([...items, createPlanItem(exercise)])}
           onClose={() => setIsPicking(false)}
         />

@@ -14,7 +14,7 @@ import { SwapIcon } from '../../icons/SwapIcon';
 import { Row } from '../../Layout';
 import { Text } from '../../Text';
 import { PlanItemText } from '../plans/PlanItemText';
-import { SwapSheet } from '../SwapSheet';
+import { ReplacementSheet } from '../ReplacementSheet';
 import { useExerciseText } from '../useExerciseText';
 
 interface Props {
@@ -85,7 +85,7 @@ export function FittedItemCard({
         </Row>
       )}
       {plannedExercise && isSwapping && (
-        <SwapSheet
+        <ReplacementSheet
           exercise={plannedExercise}
           equipment={equipment}
           onSelect={replacement => selectReplacement(plannedExercise, replacement)}

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** A ring that fills clockwise around its children. */
-export function ProgressRing({ fraction, color, children }: Props): ReactElement {
+export function CircularProgress({ fraction, color, children }: Props): ReactElement {
   const stroke = useTheme().colors[color];
   return (
     <Container>

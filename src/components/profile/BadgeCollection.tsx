@@ -33,7 +33,7 @@ interface Props {
 }
 
 /** An athlete's badges under their section label. Your own locked ones show their progress. */
-export function BadgeGrid({ userId }: Props): ReactElement {
+export function BadgeCollection({ userId }: Props): ReactElement {
   const { t } = useTranslation();
   const { localizeText, formatDate } = useFormatters();
   const query = useBadges(userId);

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTraining } from '../../context/TrainingContext';
 import { useFormatters } from '../../i18n/format';
-import { ExercisePickerSheet } from './ExercisePickerSheet';
+import { ExerciseChoiceSheet } from './ExerciseChoiceSheet';
 
 const ALTERNATIVE_COUNT = 5;
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Picks a replacement for `exercise`, with the nearest alternatives first. */
-export function SwapSheet({ exercise, equipment, onSelect, onClose }: Props): ReactElement {
+export function ReplacementSheet({ exercise, equipment, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
   const candidates = useTraining().exercises.filter(candidate =>
@@ -29,7 +29,7 @@ export function SwapSheet({ exercise, equipment, onSelect, onClose }: Props): Re
     exercises: rankAlternatives(exercise, candidates).slice(0, ALTERNATIVE_COUNT),
   };
   return (
-    <ExercisePickerSheet
+    <ExerciseChoiceSheet
       title={t('workout.swap.title', { name: localizeText(exercise.name) })}
       suggestions={suggestions}
       onSelect={onSelect}

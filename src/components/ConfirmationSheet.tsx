@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Asks one question before an action that is hard to undo. */
-export function ConfirmSheet({
+export function ConfirmationSheet({
   title,
   message,
   confirmLabel,

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Picks or creates an exercise. It closes before calling `onSelect`. */
-export function ExercisePickerSheet({
+export function ExerciseChoiceSheet({
   title,
   suggestions,
   onSelect,

@@ -15,7 +15,7 @@ function renderAccountScreen(user: User | null): ReactElement {
 }
 
 /** Chooses between Sign-in, Onboarding and the app. */
-export function RootNavigator(): ReactElement {
+export function LoginGate(): ReactElement {
   const { token, user } = useAuth();
   useIncomingLinks();
   if (token === null) return <SignInScreen />;
