@@ -24,6 +24,9 @@ import { recordStanding } from '../standing';
 import { createAccountStore, QUARANTINE_KEY_PREFIX } from '../store';
 import { openTrainingStore } from '../trainingStore';
 
+// At the top level, so that it runs after Testing Library has unmounted the app.
+afterEach(() => jest.useRealTimers());
+
 describe.each(listReleases())('the phone storage of %s', release => {
   const sample = readPhoneSample(release);
   const getStoredValue = keyPart => listStoredValues(sample, keyPart)[0];
@@ -39,7 +42,6 @@ describe.each(listReleases())('the phone storage of %s', release => {
     await device.services.tokenStorage.setToken('bearer-token');
     store = createAccountStore(device.services.storage, user.id);
   });
-  afterEach(() => jest.useRealTimers());
 
   async function launchApp() {
     await device.renderApp();
