@@ -11,8 +11,8 @@ const THUMBNAIL_EDGE_PIXELS = 480;
 
 // Every upload is read once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
-// Converting a 48-megapixel photo takes about 40 MB.
-const limitConversions = pLimit(2);
+// One at a time, because converting a 48-megapixel photo takes about 40 MB.
+const limitConversions = pLimit(1);
 
 async function convertPhoto(path: string): Promise<Buffer> {
   const { width, height, compression } = await sharp(path, { limitInputPixels: false }).metadata();
