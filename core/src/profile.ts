@@ -8,7 +8,6 @@ export const ROLES = ['athlete', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const THEME_MODES = ['system', 'dark', 'light'] as const;
-export type ThemeMode = (typeof THEME_MODES)[number];
 
 export const ACCENTS = ['green', 'blue', 'orange', 'violet'] as const;
 export type Accent = (typeof ACCENTS)[number];

@@ -8,9 +8,8 @@ import {
 import { AccessibilityInfo, type TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import { fonts, radius, space, type ColorName } from '../theme';
+import { FieldFrame } from './FieldFrame';
 import { FormScrollerContext, type FieldView } from './FormScrollView';
-import { Column } from './Layout';
-import { Text } from './Text';
 
 interface Props extends TextInputProps {
   label: string;
@@ -31,7 +30,6 @@ export function TextField({
   const fieldView = useRef<FieldView>(null);
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? 'action' : 'hairline';
-  const note = error ?? hint;
 
   // VoiceOver does not announce `role="alert"`.
   useEffect(() => {
@@ -42,10 +40,7 @@ export function TextField({
   const onLayout = isFocused && inputProps.multiline ? scroller?.scrollToFocusedField : undefined;
 
   return (
-    <Column ref={fieldView} onLayout={onLayout} $gap={space.x2}>
-      <Text variant="captionStrong" color="quiet">
-        {label}
-      </Text>
+    <FieldFrame ref={fieldView} onLayout={onLayout} label={label} hint={hint} error={error}>
       <BoxedInput
         aria-label={label}
         onFocus={event => {
@@ -62,16 +57,7 @@ export function TextField({
         $borderColor={error ? 'destructive' : idleBorderColor}
         {...inputProps}
       />
-      {note ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'destructive' : 'quiet'}
-        >
-          {note}
-        </Text>
-      ) : null}
-    </Column>
+    </FieldFrame>
   );
 }
 

@@ -5,7 +5,6 @@ import { noteSchema } from './reports';
 import { defineRoute } from './route';
 
 export const CORRECTION_KINDS = ['details', 'gone', 'duplicate'] as const;
-export type CorrectionKind = (typeof CORRECTION_KINDS)[number];
 
 const sharedFields = {
   /** Made on the phone, so that a retry creates no second correction. */

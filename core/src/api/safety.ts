@@ -7,7 +7,6 @@ import { defineRoute } from './route';
 import { athleteSchema } from './users';
 
 export const CONTENT_KINDS = ['athlete', 'review', 'photo', 'video', 'event'] as const;
-export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 export const REPORT_CATEGORIES = [
   'harassment',

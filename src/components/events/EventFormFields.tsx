@@ -4,17 +4,18 @@ import { format } from 'date-fns/format';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfToday } from 'date-fns/startOfToday';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatters } from '../../i18n/format';
 import { space } from '../../theme';
 import { Card } from '../Card';
+import { FieldFrame } from '../FieldFrame';
 import { IconButton } from '../IconButton';
 import { AddIcon } from '../icons/AddIcon';
 import { PinIcon } from '../icons/PinIcon';
 import { SubtractIcon } from '../icons/SubtractIcon';
-import { Column, Row } from '../Layout';
+import { Row } from '../Layout';
 import { ListGroup, ListRow } from '../ListRow';
 import { PlacePickerSheet } from '../map/PlacePickerSheet';
 import { Pill } from '../Pill';
@@ -26,34 +27,6 @@ interface FieldProps<Value> {
   value: Value;
   error: string | undefined;
   onChange(value: NonNullable<Value>): void;
-}
-
-interface FieldFrameProps {
-  label: string;
-  hint?: string;
-  error: string | undefined;
-  children: ReactNode;
-}
-
-function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
-  const note = error ?? hint;
-  return (
-    <Column $gap={space.x2}>
-      <Text variant="captionStrong" color="quiet">
-        {label}
-      </Text>
-      {children}
-      {note ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'destructive' : 'quiet'}
-        >
-          {note}
-        </Text>
-      ) : null}
-    </Column>
-  );
 }
 
 /** Shows the chosen place and opens the picker. */
