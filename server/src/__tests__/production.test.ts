@@ -49,6 +49,16 @@ test.each(['/health', '/me', '/unknown'])('sends security headers from %s', asyn
   expect(headers['content-security-policy']).toContain("default-src 'self'");
 });
 
+test('sends the full set of security headers with an HTML page', async () => {
+  const { headers } = await app.inject('/legal/privacy');
+
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("style-src 'self' https: 'unsafe-inline'"),
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('has no dev route', () => {
   expect(app.printRoutes({ commonPrefix: false })).not.toContain('/dev/');
 });

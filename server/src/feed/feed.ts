@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import { buildPage, decodeCursor, timeCursorSchema } from '../database/pagination';
+import { toIsoTime } from '../database/timestamps';
 import { assertAthleteVisible } from '../people/person';
 import type { Settings } from '../settings';
 import { toActivityContent } from './activityRow';
@@ -13,35 +14,41 @@ import {
   selectFolloweePage,
   selectTimelinePage,
   type PageRow,
-  type PageValues,
-} from './pageStatements';
+  type PageArguments,
+} from './pageQueries';
 
 const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
-function buildPageValues(caller: Caller, { cursor, limit }: PageQuery): PageValues {
+function buildPageArguments(caller: Caller, { cursor, limit }: PageQuery): PageArguments {
   const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? FIRST_PAGE_KEY;
-  return [caller.userId, cursorTime, cursorId, limit + 1];
+  return { viewerId: caller.userId, cursorTime, cursorId, rowLimit: limit + 1 };
+}
+
+function toActivity(settings: Settings, row: PageRow): Activity {
+  return Object.assign(toActivityContent(settings, row), {
+    createdAt: toIsoTime(row.createdAt),
+    myReactions: row.myReactions ?? [],
+  });
 }
 
 function buildActivityPage(settings: Settings, rows: PageRow[], limit: number): Page<Activity> {
   return buildPage(
     rows,
     limit,
-    row => ({ ...toActivityContent(settings, row), myReactions: row.myReactions ?? [] }),
+    row => toActivity(settings, row),
     row => [row.createdAt, row.id],
   );
 }
 
-/** The first statement selects nothing for a viewer with many followees, for whom it is the slow one. */
-async function selectFriendsPage(pool: Pool, values: PageValues): Promise<PageRow[]> {
-  const followeeRows = await selectFolloweePage(pool, [...values, false]);
+/** The first query selects nothing for a viewer with many followees, for whom it is the slow one. */
+async function selectFriendsPage(pool: Pool, args: PageArguments): Promise<PageRow[]> {
+  const followeeRows = await selectFolloweePage(pool, { ...args, allowsManyFollowees: false });
   if (followeeRows.length > 0) return followeeRows;
 
-  const [, , , rowLimit] = values;
-  const timelineRows = await selectTimelinePage(pool, values);
-  return timelineRows.length === rowLimit
+  const timelineRows = await selectTimelinePage(pool, args);
+  return timelineRows.length === args.rowLimit
     ? timelineRows
-    : selectFolloweePage(pool, [...values, true]);
+    : selectFolloweePage(pool, { ...args, allowsManyFollowees: true });
 }
 
 export async function listFeed(
@@ -50,7 +57,7 @@ export async function listFeed(
   query: FeedQuery,
 ): Promise<Page<Activity>> {
   const selectPage = query.scope === 'friends' ? selectFriendsPage : selectCommunityPage;
-  const rows = await selectPage(pool, buildPageValues(caller, query));
+  const rows = await selectPage(pool, buildPageArguments(caller, query));
   return buildActivityPage(settings, rows, query.limit);
 }
 
@@ -61,6 +68,9 @@ export async function listAthleteActivities(
   query: PageQuery,
 ): Promise<Page<Activity>> {
   await assertAthleteVisible(db, caller, athleteId);
-  const rows = await selectAthletePage(pool, [...buildPageValues(caller, query), athleteId]);
+  const rows = await selectAthletePage(pool, {
+    ...buildPageArguments(caller, query),
+    authorId: athleteId,
+  });
   return buildActivityPage(settings, rows, query.limit);
 }

@@ -1,6 +1,7 @@
 import type { Locale } from '@traction/core/locale';
 import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
+import { setPageSecurityHeaders } from './securityHeaders';
 
 /** Markup that is safe to embed. */
 export interface Html {
@@ -55,5 +56,6 @@ export function sendPage(reply: FastifyReply, { locale, title, body }: WebPage):
         </main>
       </body>
     </html>`;
+  setPageSecurityHeaders(reply);
   return reply.type('text/html; charset=utf-8').send(page.markup);
 }

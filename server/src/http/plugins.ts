@@ -3,22 +3,14 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import underPressure from '@fastify/under-pressure';
 import { MINUTE_MS } from '@traction/core/duration';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import type { Settings } from '../settings';
+import { registerSecurityHeaders } from './securityHeaders';
 
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 600;
 const RATE_LIMIT_KEY_COUNT = 100_000;
 const MAX_EVENT_LOOP_DELAY_MS = 10_000;
 // A smaller reply fits in TCP's initial congestion window, so compressing it saves no round trip.
 const COMPRESSION_THRESHOLD_BYTES = 14_000;
-
-/** Builds Helmet's middleware once. `@fastify/helmet` builds it again for every request. */
-function registerSecurityHeaders(app: FastifyInstance): void {
-  const setHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
-}
 
 export async function registerPlugins(app: FastifyInstance, settings: Settings): Promise<void> {
   registerSecurityHeaders(app);

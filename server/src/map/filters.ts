@@ -1,7 +1,17 @@
 import type { PlaceFilters } from '@traction/core/api/map';
-import { encodeAmenityMask, encodeEquipmentMask } from '@traction/core/equipment';
+import { encodeAmenityMask, encodeEquipmentMask, type PlaceType } from '@traction/core/equipment';
 import { hasProFilter } from '@traction/core/placeFilters';
 import { assertPro, type Viewer } from '../auth/caller';
+
+export interface FilterArguments {
+  equipment: number;
+  amenities: number;
+  type: PlaceType | null;
+  isVerified: boolean;
+  hasPhotos: boolean;
+  minRating: number;
+  viewerId: string | null;
+}
 
 export const FILTER_PARAMETER_TYPES = {
   equipment: 'integer',
@@ -13,7 +23,7 @@ export const FILTER_PARAMETER_TYPES = {
   viewerId: 'uuid',
 };
 
-/** The first three arguments of the functions in 0004_viewport.sql. */
+/** The first three arguments of the SQL functions that read the map. */
 export const FILTER_ARGUMENTS_SQL = `
   to_facets(equipment, amenities, type, "isVerified", "hasPhotos", "minRating"), "minRating", "viewerId"`;
 
@@ -24,7 +34,7 @@ export function assertCanFilter(viewer: Viewer, filters: PlaceFilters): void {
 export function buildFilterArguments(
   viewerId: string | null,
   filters: PlaceFilters,
-): Record<keyof typeof FILTER_PARAMETER_TYPES, unknown> {
+): FilterArguments {
   return {
     equipment: encodeEquipmentMask(filters.equipment ?? []),
     amenities: encodeAmenityMask(filters.amenities ?? []),

@@ -11,25 +11,36 @@ const ZOOM_TO_LEVEL_OFFSET = 1.75;
 const MAX_CELL_COUNT = 200;
 
 function toCellIndex(position: number, level: number): number {
-  return Math.min(Math.floor(position * 2 ** level), 2 ** level - 1);
+  return Math.min(Math.floor(position * (1 << level)), (1 << level) - 1);
 }
 
 function getColumnRange(bounds: BoundingBox, level: number): { first: number; count: number } {
   const first = toCellIndex(projectCoordinates({ lat: 0, lon: bounds.west }).x, level);
   const last = toCellIndex(projectCoordinates({ lat: 0, lon: bounds.east }).x, level);
-  const unwrappedLast = bounds.west <= bounds.east ? last : last + 2 ** level;
-  return { first, count: Math.min(unwrappedLast - first + 1, 2 ** level) };
+  const unwrappedLast = bounds.west <= bounds.east ? last : last + (1 << level);
+  return { first, count: Math.min(unwrappedLast - first + 1, 1 << level) };
 }
 
 /** Lists the x of each column of cells that `bounds` overlaps, across the antimeridian if needed. */
 export function listColumns(bounds: BoundingBox, level: number): number[] {
   const { first, count } = getColumnRange(bounds, level);
-  return Array.from({ length: count }, (_, offset) => (first + offset) % 2 ** level);
+  const columns: number[] = [];
+  for (let x = first; x < first + count; x++) columns.push(x % (1 << level));
+  return columns;
+}
+
+export function getRowRange(
+  bounds: BoundingBox,
+  level: number,
+): { firstRow: number; lastRow: number } {
+  return {
+    firstRow: toCellIndex(projectCoordinates({ lat: bounds.north, lon: 0 }).y, level),
+    lastRow: toCellIndex(projectCoordinates({ lat: bounds.south, lon: 0 }).y, level),
+  };
 }
 
 export function countCells(bounds: BoundingBox, level: number): number {
-  const firstRow = toCellIndex(projectCoordinates({ lat: bounds.north, lon: 0 }).y, level);
-  const lastRow = toCellIndex(projectCoordinates({ lat: bounds.south, lon: 0 }).y, level);
+  const { firstRow, lastRow } = getRowRange(bounds, level);
   return getColumnRange(bounds, level).count * (lastRow - firstRow + 1);
 }
 

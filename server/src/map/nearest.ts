@@ -5,37 +5,42 @@ import {
   type PlaceSummary,
 } from '@traction/core/api/map';
 import type { Page } from '@traction/core/api/page';
+import type { Coordinates } from '@traction/core/geo';
+import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
-import type { JsonArguments, JsonReader, JsonText } from '../database/jsonReader';
+import { defineJsonQuery, type JsonText, type QueryDefinition } from '../database/batchedQuery';
 import {
   assertCanFilter,
   buildFilterArguments,
   FILTER_ARGUMENTS_SQL,
   FILTER_PARAMETER_TYPES,
+  type FilterArguments,
 } from './filters';
 
-export const nearestExpression = {
-  name: 'nearest',
+type NearestArguments = FilterArguments & Coordinates;
+
+export const NEAREST_QUERY: QueryDefinition<NearestArguments> = {
+  name: 'selectNearestPlaces',
   parameterTypes: { ...FILTER_PARAMETER_TYPES, lat: 'float8', lon: 'float8' },
   sql: `get_nearest_places(
     ${FILTER_ARGUMENTS_SQL}, lat, lon, ${NEAREST_PLACE_COUNT}, ${NEAREST_RADIUS_METERS}
   )`,
 };
 
-export type NearestReader = JsonReader<typeof nearestExpression, Page<PlaceSummary>>;
+const selectNearestPlaces = defineJsonQuery<NearestArguments, Page<PlaceSummary>>(NEAREST_QUERY);
 
 export function buildNearestArguments(
   viewerId: string | null,
   query: NearestQuery,
-): JsonArguments<typeof nearestExpression> {
+): NearestArguments {
   return { lat: query.lat, lon: query.lon, ...buildFilterArguments(viewerId, query) };
 }
 
 export function listNearestPlaces(
-  readNearest: NearestReader,
+  pool: Pool,
   viewer: Viewer,
   query: NearestQuery,
 ): Promise<JsonText<Page<PlaceSummary>>> {
   assertCanFilter(viewer, query);
-  return readNearest(buildNearestArguments(viewer.userId, query));
+  return selectNearestPlaces(pool, buildNearestArguments(viewer.userId, query));
 }

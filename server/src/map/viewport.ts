@@ -2,36 +2,16 @@ import type { MapContent, ViewportQuery } from '@traction/core/api/map';
 import type { BoundingBox } from '@traction/core/geo';
 import { normalizeBounds } from '@traction/core/mapGeometry';
 import { MIN_RATING_OPTIONS } from '@traction/core/placeFilters';
+import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
-import type { JsonArguments, JsonReader, JsonText } from '../database/jsonReader';
+import type { JsonText } from '../database/batchedQuery';
+import { assertCanFilter, buildFilterArguments } from './filters';
+import { chooseClusterLevel, countCells, getRowRange, listColumns, MAX_STORED_LEVEL } from './grid';
 import {
-  assertCanFilter,
-  buildFilterArguments,
-  FILTER_ARGUMENTS_SQL,
-  FILTER_PARAMETER_TYPES,
-} from './filters';
-import { chooseClusterLevel, countCells, listColumns, MAX_STORED_LEVEL } from './grid';
-
-export const viewportExpression = {
-  name: 'viewport',
-  parameterTypes: {
-    ...FILTER_PARAMETER_TYPES,
-    west: 'float8',
-    south: 'float8',
-    east: 'float8',
-    north: 'float8',
-    readsStoredCells: 'boolean',
-    level: 'integer',
-    columns: 'integer[]',
-    maxPinCount: 'integer',
-  },
-  sql: `get_map_content(
-    ${FILTER_ARGUMENTS_SQL}, to_boxes(west, south, east, north),
-    "readsStoredCells", level, columns, "maxPinCount"
-  )`,
-};
-
-export type ViewportReader = JsonReader<typeof viewportExpression, MapContent>;
+  selectOverviewContent,
+  selectStreetContent,
+  type StreetArguments,
+} from './viewportQueries';
 
 // Stored cells are counted whole. With fewer than this, most of their area is outside the box.
 const MIN_STORED_CELL_COUNT = 12;
@@ -51,17 +31,17 @@ export function chooseStoredLevel(bounds: BoundingBox, query: ViewportQuery): nu
   return level <= maxLevel ? level : null;
 }
 
-export function buildViewportArguments(
+function getBounds({ bbox: [west, south, east, north] }: ViewportQuery): BoundingBox {
+  return normalizeBounds({ west, south, east, north });
+}
+
+export function buildStreetArguments(
   viewerId: string | null,
   query: ViewportQuery,
-): JsonArguments<typeof viewportExpression> {
-  const [west, south, east, north] = query.bbox;
-  const bounds = normalizeBounds({ west, south, east, north });
-  const storedLevel = chooseStoredLevel(bounds, query);
+): StreetArguments {
+  const bounds = getBounds(query);
   return {
-    readsStoredCells: storedLevel !== null,
-    level: storedLevel ?? chooseClusterLevel(bounds, query.zoom),
-    columns: listColumns(bounds, storedLevel ?? MAX_STORED_LEVEL),
+    level: chooseClusterLevel(bounds, query.zoom),
     maxPinCount: getMaxPinCount(query.zoom),
     ...bounds,
     ...buildFilterArguments(viewerId, query),
@@ -69,10 +49,19 @@ export function buildViewportArguments(
 }
 
 export function getViewport(
-  readViewport: ViewportReader,
+  pool: Pool,
   viewer: Viewer,
   query: ViewportQuery,
 ): Promise<JsonText<MapContent>> {
   assertCanFilter(viewer, query);
-  return readViewport(buildViewportArguments(viewer.userId, query));
+  const bounds = getBounds(query);
+  const level = chooseStoredLevel(bounds, query);
+  if (level === null) return selectStreetContent(pool, buildStreetArguments(viewer.userId, query));
+  return selectOverviewContent(pool, {
+    level,
+    columns: listColumns(bounds, level),
+    ...getRowRange(bounds, level),
+    ...bounds,
+    ...buildFilterArguments(viewer.userId, query),
+  });
 }

@@ -22,13 +22,12 @@ import {
   selectGlobalBoard,
   selectPlaceBoard,
   selectPlaceLeaders,
-  type BoardKey,
+  type BoardArguments,
   type BoardRow,
-  type BoardValues,
-} from './boardStatements';
+} from './boardQueries';
 import { getSkill, getSkillTier } from './skills';
 
-type BoardCursor = [rank: number, ...key: BoardKey];
+type BoardCursor = [rank: number, score: number, achievedAt: string, recordId: string];
 
 const MAX_INT32 = 2 ** 31 - 1;
 
@@ -48,11 +47,19 @@ function selectBoardRows(
   board: string,
   { cursor, limit, scope, placeId }: SkillBoardQuery,
 ): Promise<BoardRow[]> {
-  const [rankOffset, ...afterKey] = decodeCursor(boardCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
-  const values: BoardValues = [caller.userId, board, limit + 1, ...afterKey];
-  if (placeId) return selectPlaceBoard(pool, [...values, placeId]);
-  if (scope === 'friends') return selectFriendsBoard(pool, values);
-  return selectGlobalBoard(pool, [...values, rankOffset]);
+  const [cursorRank, cursorScore, cursorTime, cursorRecordId] =
+    decodeCursor(boardCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
+  const args: BoardArguments = {
+    viewerId: caller.userId,
+    board,
+    rowLimit: limit + 1,
+    cursorScore,
+    cursorTime,
+    cursorRecordId,
+  };
+  if (placeId) return selectPlaceBoard(pool, { ...args, placeId });
+  if (scope === 'friends') return selectFriendsBoard(pool, args);
+  return selectGlobalBoard(pool, { ...args, cursorRank });
 }
 
 function toBoardEntry(settings: Settings, row: BoardRow, tier: Tier | null): BoardEntry {
@@ -114,7 +121,7 @@ export async function listPlaceLeaders(
   placeId: string,
 ): Promise<Page<PlaceLeader>> {
   const place = await getApprovedPlace(db, placeId);
-  const rows = await selectPlaceLeaders(pool, [caller.userId, place.id]);
+  const rows = await selectPlaceLeaders(pool, { viewerId: caller.userId, placeId: place.id });
   const items = rows.map(row => ({
     ...toBoardEntry(settings, row, getSkillTier(row.skillId, row.score)),
     skillId: row.skillId,

@@ -1,8 +1,15 @@
-import { feedRoutes } from '@traction/core/api/feed';
+import { FEED_SCOPES, feedRoutes } from '@traction/core/api/feed';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
-import { getIds, insertActivity, listAllItems } from '../../../../test/support/community';
+import {
+  blockAthlete,
+  getIds,
+  insertActivity,
+  listAllItems,
+  listFeedItems,
+} from '../../../../test/support/community';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { listFeed } from '../feed';
 
 const server = setUpTestServer();
 
@@ -93,6 +100,25 @@ test('an activity posted between two pages causes no gap or repeat', async () =>
   });
 
   expect(getIds(secondPage.items)).toEqual(expectedIds);
+});
+
+test.each(FEED_SCOPES)('viewers in one batch each get their own %s feed', async scope => {
+  const viewers = [];
+  for (const count of [30, 30, 2, 0, 350, 350, 200]) viewers.push(await createViewer(count));
+  const readFeed = viewer => listFeed(server.context, { userId: viewer.id }, { scope, limit: 25 });
+  for (const blocker of [viewers[1], viewers[5]]) {
+    await blockAthlete(blocker, (await readFeed(blocker)).items[0].athlete);
+  }
+  const expectedPages = [];
+  for (const viewer of viewers) expectedPages.push(await readFeed(viewer));
+
+  expect(await Promise.all(viewers.map(readFeed))).toEqual(expectedPages);
+});
+
+test('dates a card in UTC with milliseconds', async () => {
+  const [card] = await listFeedItems(await createViewer(30));
+
+  expect(card.createdAt).toBe(new Date(card.createdAt).toISOString());
 });
 
 test('refuses a malformed cursor', async () => {

@@ -115,6 +115,19 @@ test('shows a lone pin beside a cluster when its cell has other places outside t
   expect(await listPinNames(STREET_VIEW)).toEqual(['Inside']);
 });
 
+test('counts each place of a crowded street view once, across the antimeridian', async () => {
+  await sql`
+    insert into places (type, name, lat, lon, status)
+    select 'park', '', -16.8, lon, 'approved'
+    from unnest(array[179.98, 179.995, 180, -180, -179.995, -179.98]) lon, generate_series(1, 50)`.execute(
+    server.db,
+  );
+
+  const { clusters } = await getViewport({ bbox: '179.99,-16.81,-179.99,-16.79', zoom: 16.5 });
+
+  expect(clusters.map(cluster => cluster.count)).toEqual([50, 50, 50, 50]);
+});
+
 test('serves a guest', async () => {
   await server.insertPlace({ name: 'Public' });
 

@@ -9,6 +9,7 @@ import {
   decideRecord,
 } from '../../../../test/support/records';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import * as boards from '../boards';
 
 const server = setUpTestServer();
 let first;
@@ -70,6 +71,20 @@ test('keeps the position of a blocked athlete without identifying them', async (
     { rank: 1, value: 20, userId: null, athlete: null, recordId: null },
     { rank: 2, userId: second.id },
   ]);
+});
+
+test('applies a block only to its own viewer within one batch', async () => {
+  await createValidatedRecord(server, first);
+  await first.call(safetyRoutes.blockAthlete, { params: { id: second.id } });
+  const query = { scope: 'everyone', limit: 1 };
+
+  const results = await Promise.all(
+    [first, second, first].map(({ id }) =>
+      boards.getCategoryBoard(server.context, { userId: id }, 'Static', query),
+    ),
+  );
+
+  expect(results.map(board => board.items[0].userId)).toEqual([first.id, null, first.id]);
 });
 
 test('keeps the id of a blocked athlete out of the cursor', async () => {

@@ -1,11 +1,15 @@
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
-import { defineJsonRowsStatement } from '../database/statement';
+import { defineRowsQuery } from '../database/batchedQuery';
 import type { AthleteRow } from '../users/athlete';
 
-/** The sort key of a board entry. */
-export type BoardKey = [score: number, achievedAt: string, recordId: string];
-
-export type BoardValues = [viewerId: string, board: string, limit: number, ...afterKey: BoardKey];
+export interface BoardArguments {
+  viewerId: string;
+  board: string;
+  rowLimit: number;
+  cursorScore: number;
+  cursorTime: string;
+  cursorRecordId: string;
+}
 
 export interface BoardRow extends AthleteRow {
   /** True for the extra row that holds the viewer's own entry. */
@@ -17,8 +21,18 @@ export interface BoardRow extends AthleteRow {
   recordId: string;
 }
 
+const BOARD_PARAMETER_TYPES = {
+  viewerId: 'uuid',
+  board: 'text',
+  rowLimit: 'integer',
+  cursorScore: 'integer',
+  cursorTime: 'timestamptz',
+  cursorRecordId: 'uuid',
+};
+
+const VIEWER_ID = 'args."viewerId"';
 const SORT_KEY = '-score, achieved_at, record_id';
-const IS_AFTER_KEY = `(${SORT_KEY}) > (-$4::integer, $5::timestamptz, $6::uuid)`;
+const IS_AFTER_KEY = `(${SORT_KEY}) > (-args."cursorScore", args."cursorTime", args."cursorRecordId")`;
 const ENTRY_COLUMNS = 'user_id, score, achieved_at, record_id';
 
 // "limit 1" keeps the join an index lookup per row, even where the planner would scan a small
@@ -30,7 +44,7 @@ function joinAthletes(entriesSql: string): string {
       users.display_name as "displayName", users.avatar_media_id as "avatarMediaId",
       users.pro_expires_at as "proExpiresAt", users.xp,
       users.suspension_reason is not null
-        or entry.user_id in (select user_id from hidden_users where viewer_id = $1) as "isHidden"
+        or entry.user_id in (select user_id from hidden_users where viewer_id = ${VIEWER_ID}) as "isHidden"
     from (${entriesSql}) as entry (is_own, rank)
     cross join lateral (select * from users where id = entry.user_id limit 1) as users
     order by entry.rank`;
@@ -43,26 +57,28 @@ function rankEntries(entriesSql: string): string {
       select row_number() over (order by ${SORT_KEY}) as rank, ${ENTRY_COLUMNS}
       from (${entriesSql}) as entries (${ENTRY_COLUMNS})
     )
-    (select false, * from ranked where ${IS_AFTER_KEY} order by rank limit $3)
+    (select false, * from ranked where ${IS_AFTER_KEY} order by rank limit args."rowLimit")
     union all
-    select true, * from ranked where user_id = $1`;
+    select true, * from ranked where user_id = ${VIEWER_ID}`;
 }
 
-// The constant inner limit bounds the estimated cost, so PostgreSQL reuses one generic plan.
-export const selectGlobalBoard = defineJsonRowsStatement<
-  [...BoardValues, rankOffset: number],
-  BoardRow
->(
-  'selectGlobalBoard',
-  joinAthletes(`
+// SORT_KEY in plain columns, from which the planner sees that a subquery is already sorted.
+const PAGE_SORT_KEY = 'negated_score, achieved_at, record_id';
+
+// The constant inner limit selects an index scan.
+export const selectGlobalBoard = defineRowsQuery<BoardArguments & { cursorRank: number }, BoardRow>(
+  {
+    name: 'selectGlobalBoard',
+    parameterTypes: { ...BOARD_PARAMETER_TYPES, cursorRank: 'integer' },
+    sql: joinAthletes(`
     (
-      select false, $7 + row_number() over (order by ${SORT_KEY}), ${ENTRY_COLUMNS}
+      select false, args."cursorRank" + row_number() over (order by ${PAGE_SORT_KEY}), ${ENTRY_COLUMNS}
       from (
-        select ${ENTRY_COLUMNS} from board_entries
-        where board = $2 and ${IS_AFTER_KEY}
-        order by ${SORT_KEY} limit ${MAX_PAGE_SIZE + 1}
+        select -score as negated_score, ${ENTRY_COLUMNS} from board_entries
+        where board = args.board and ${IS_AFTER_KEY}
+        order by ${PAGE_SORT_KEY} limit ${MAX_PAGE_SIZE + 1}
       ) as page
-      order by ${SORT_KEY} limit $3
+      order by ${PAGE_SORT_KEY} limit args."rowLimit"
     )
     union all
     select true,
@@ -81,46 +97,47 @@ export const selectGlobalBoard = defineJsonRowsStatement<
       ),
       ${ENTRY_COLUMNS}
     from board_entries as own
-    where user_id = $1 and board = $2`),
+    where user_id = ${VIEWER_ID} and board = args.board`),
+  },
 );
 
-export const selectFriendsBoard = defineJsonRowsStatement<BoardValues, BoardRow>(
-  'selectFriendsBoard',
-  joinAthletes(
+export const selectFriendsBoard = defineRowsQuery<BoardArguments, BoardRow>({
+  name: 'selectFriendsBoard',
+  parameterTypes: BOARD_PARAMETER_TYPES,
+  sql: joinAthletes(
     rankEntries(`
       select ${ENTRY_COLUMNS} from board_entries
-      where board = $2
-        and user_id = any(array(select followee_id from follows where follower_id = $1) || $1::uuid)`),
+      where board = args.board
+        and user_id = any(array(select followee_id from follows where follower_id = ${VIEWER_ID}) || ${VIEWER_ID})`),
   ),
-);
+});
 
-export const selectPlaceBoard = defineJsonRowsStatement<
-  [...BoardValues, placeId: string],
-  BoardRow
->(
-  'selectPlaceBoard',
-  joinAthletes(
+export const selectPlaceBoard = defineRowsQuery<BoardArguments & { placeId: string }, BoardRow>({
+  name: 'selectPlaceBoard',
+  parameterTypes: { ...BOARD_PARAMETER_TYPES, placeId: 'uuid' },
+  sql: joinAthletes(
     rankEntries(`
       select distinct on (user_id) user_id, value, created_at, id from records
-      where place_id = $7 and skill_id = $2 and status = 'validated'
+      where place_id = args."placeId" and skill_id = args.board and status = 'validated'
       order by user_id, value desc, created_at, id`),
   ),
-);
+});
 
 /** Selects the first entry of each skill's board at a place. */
-export const selectPlaceLeaders = defineJsonRowsStatement<
-  [viewerId: string, placeId: string],
+export const selectPlaceLeaders = defineRowsQuery<
+  { viewerId: string; placeId: string },
   BoardRow & { skillId: string; athleteCount: number }
->(
-  'selectPlaceLeaders',
-  `select leader.*, skills.skill_id as "skillId", skills.athlete_count as "athleteCount"
+>({
+  name: 'selectPlaceLeaders',
+  parameterTypes: { viewerId: 'uuid', placeId: 'uuid' },
+  sql: `select leader.*, skills.skill_id as "skillId", skills.athlete_count as "athleteCount"
   from (
     select skill_id, count(distinct user_id) as athlete_count from records
-    where place_id = $2 and status = 'validated' group by skill_id
+    where place_id = args."placeId" and status = 'validated' group by skill_id
   ) as skills
   cross join lateral (${joinAthletes(`
     select false, 1, user_id, value as score, created_at as achieved_at, id as record_id from records
-    where place_id = $2 and skill_id = skills.skill_id and status = 'validated'
+    where place_id = args."placeId" and skill_id = skills.skill_id and status = 'validated'
     order by value desc, created_at, id limit 1`)}) as leader
   order by skills.athlete_count desc, skills.skill_id`,
-);
+});
