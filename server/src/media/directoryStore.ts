@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, rename, rm, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import pLimit from 'p-limit';
 import { getErrorCode } from '../database/errors';
 import type { MediaStore } from './store';
+
+// A copy holds one of libuv's four threads, which compression and the log also need.
+const limitCopies = pLimit(2);
+
+async function copyAndFlush(sourcePath: string, targetPath: string): Promise<void> {
+  await copyFile(sourcePath, targetPath);
+  const file = await open(targetPath, 'r+');
+  await file.sync().finally(() => file.close());
+}
 
 export function createDirectoryStore(rootDirectory: string): MediaStore {
   // The two-character level keeps any one directory small.
@@ -16,10 +25,7 @@ export function createDirectoryStore(rootDirectory: string): MediaStore {
       const partialPath = getPath(mediaId, `${randomUUID()}.partial`);
       await mkdir(getPath(mediaId), { recursive: true });
       try {
-        await pipeline(
-          createReadStream(sourcePath),
-          createWriteStream(partialPath, { flush: true }),
-        );
+        await limitCopies(copyAndFlush, sourcePath, partialPath);
         await rename(partialPath, getPath(mediaId, fileName));
       } finally {
         await rm(partialPath, { force: true });

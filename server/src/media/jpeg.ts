@@ -1,6 +1,10 @@
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 export const FULL_EDGE_PIXELS = 1600;
+
+export function openPhoto(path: string): Sharp {
+  return sharp(path, { autoOrient: true, failOn: 'truncated' });
+}
 
 /** sharp writes no metadata unless asked, so the position and the camera are dropped. */
 export function encodeJpeg(image: Sharp, edgePixels: number): Promise<Buffer> {

@@ -4,10 +4,11 @@ import { MAX_PHOTO_PIXELS, mediaRefusals } from '@traction/core/api/media';
 import { RefusalError } from '@traction/core/refusal';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { convertHeic } from './heic';
-import { encodeJpeg, FULL_EDGE_PIXELS } from './jpeg';
+import { convertInChildProcess } from './isolatedConversion';
+import { encodeJpeg, FULL_EDGE_PIXELS, openPhoto } from './jpeg';
 
 const THUMBNAIL_EDGE_PIXELS = 480;
+const MAX_DECODED_PIXELS_IN_PROCESS = 6_000_000;
 
 // Every upload is read once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -15,11 +16,16 @@ sharp.cache(false);
 const limitConversions = pLimit(1);
 
 async function convertPhoto(path: string): Promise<Buffer> {
-  const { width, height, compression } = await sharp(path, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_PHOTO_PIXELS) throw new RefusalError(mediaRefusals.photoTooLarge);
-  if (compression === 'hevc') return convertHeic(path);
-  const image = sharp(path, { autoOrient: true, failOn: 'truncated' });
-  return limitConversions(() => encodeJpeg(image, FULL_EDGE_PIXELS));
+  const metadata = await sharp(path, { limitInputPixels: false }).metadata();
+  const pixelCount = metadata.width * metadata.height;
+  if (pixelCount > MAX_PHOTO_PIXELS) throw new RefusalError(mediaRefusals.photoTooLarge);
+  if (metadata.compression === 'hevc') return convertInChildProcess(path, 'heic');
+
+  // Only a baseline JPEG shrinks as it is decoded. Other formats can take 5 bytes a pixel.
+  const isBaselineJpeg = metadata.format === 'jpeg' && !metadata.isProgressive;
+  return isBaselineJpeg || pixelCount <= MAX_DECODED_PIXELS_IN_PROCESS
+    ? limitConversions(() => encodeJpeg(openPhoto(path), FULL_EDGE_PIXELS))
+    : convertInChildProcess(path, 'sharp');
 }
 
 async function encodeFullImage(path: string): Promise<Buffer> {

@@ -9,6 +9,7 @@ import {
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
+import { collectSpentChunks } from './chunkCollection';
 
 // Enough for the signature of every accepted format, including a PNG's first chunks.
 const SIGNATURE_BYTES = 4100;
@@ -72,6 +73,6 @@ export async function receiveUpload(
     }
   }
 
-  await pipeline(checkChunks, createWriteStream(outputPath));
+  await pipeline(checkChunks, collectSpentChunks, createWriteStream(outputPath));
   return detectKind(firstBytes);
 }

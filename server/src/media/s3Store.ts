@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { NotFound, S3 } from '@aws-sdk/client-s3';
 import { commonRefusals, RefusalError } from '@traction/core/refusal';
+import { collectSpentChunks } from './chunkCollection';
 import type { MediaStore } from './store';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
@@ -44,11 +45,12 @@ export function createS3Store(
   return {
     async putFile(mediaId, fileName, sourcePath) {
       const { size } = await stat(sourcePath);
-      const body = createReadStream(sourcePath);
+      const file = createReadStream(sourcePath);
+      const body = Readable.from(collectSpentChunks(file), { objectMode: false });
       await client
         .putObject({ ...locateObject(mediaId, fileName), Body: body, ContentLength: size })
         .catch(throwUnavailable)
-        .finally(() => body.destroy());
+        .finally(() => [body, file].forEach(stream => stream.destroy()));
     },
     async getFileSize(mediaId, fileName) {
       try {

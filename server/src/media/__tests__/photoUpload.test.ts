@@ -44,6 +44,17 @@ test('converts a HEIC photo to JPEG', async () => {
   expect(await readServedMetadata(photo)).toMatchObject({ format: 'jpeg', width: 128, height: 64 });
 });
 
+test('converts a large progressive JPEG upright and without EXIF data', async () => {
+  const photo = await createImage({ width: 4000, height: 2000 })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ progressive: true })
+    .toBuffer();
+
+  const { width, height, exif } = await readServedMetadata(photo);
+
+  expect({ width, height, exif }).toEqual({ width: 800, height: 1600, exif: undefined });
+});
+
 test('turns a photo with orientation 6 upright', async () => {
   expect(await readServedMetadata(await createGeotaggedJpeg())).toMatchObject({
     width: 200,
