@@ -4,6 +4,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InvalidateOptions,
   type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -49,9 +50,16 @@ export function buildQueryKey<R extends Route>(route: R, input?: Partial<RouteIn
   return input ? [route.path, input] : [route.path];
 }
 
-export function invalidateRoutes(queryClient: QueryClient, routes: Route[]): void {
-  for (const route of routes)
-    void queryClient.invalidateQueries({ queryKey: buildQueryKey(route) });
+export function invalidateRoutes(
+  queryClient: QueryClient,
+  routes: Route[],
+  options?: InvalidateOptions,
+): void {
+  const paths = new Set<unknown>(routes.map(route => route.path));
+  void queryClient.invalidateQueries(
+    { predicate: ({ queryKey }) => paths.has(queryKey[0]) },
+    options,
+  );
 }
 
 function useSharedOptions({

@@ -13,6 +13,7 @@ import { MINUTE_MS } from '@traction/core/duration';
 import type { Coordinates } from '@traction/core/geo';
 import { expandBounds, isWithinBounds } from '@traction/core/mapGeometry';
 import { matchesFilters, selectByName, selectNearest } from '@traction/core/placeFilters';
+import { useMemo } from 'react';
 import type { MapViewport } from '../services/mapView';
 import type { PlaceCacheUpdate } from '../storage/placeCache';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
@@ -24,6 +25,7 @@ import { useEnabledWhileFocused } from './useEnabledWhileFocused';
 const SEARCH_DEBOUNCE_MS = 200;
 // Loads a margin around the view, so that pins are already there when a pan starts.
 const VIEWPORT_MARGIN_RATIO = 0.15;
+const NO_FILTERS: PlaceFilters = {};
 const EMPTY_BOUNDS = { west: 0, south: 0, east: 0, north: 0 };
 
 /** `data` comes from the server or, while it has not answered, from what the phone already has. */
@@ -91,7 +93,7 @@ export function useMapContent(
 
 export function useNearestPlaces(
   origin: Coordinates,
-  filters: PlaceFilters = {},
+  filters: PlaceFilters = NO_FILTERS,
 ): PlacesResult<PlaceSummary[] | undefined> {
   const cachedPlaces = useCachedPlaces();
   const result = usePlacesQuery(
@@ -99,10 +101,15 @@ export function useNearestPlaces(
     { query: { ...roundCoordinates(origin), ...filters } },
     ({ items }) => ({ places: items }),
   );
+  const { lat, lon } = origin;
+  const candidates = result.isCurrent ? undefined : cachedPlaces;
+  const nearestCachedPlaces = useMemo(
+    () => candidates && selectNearest(candidates, { lat, lon }, filters),
+    [candidates, lat, lon, filters],
+  );
   if (result.isCurrent) return { ...result, data: result.data?.items };
-  if (!cachedPlaces) return { ...result, data: undefined, error: null };
-  const places = selectNearest(cachedPlaces, origin, filters);
-  return { ...result, data: places.length > 0 ? places : undefined };
+  if (!nearestCachedPlaces) return { ...result, data: undefined, error: null };
+  return { ...result, data: nearestCachedPlaces.length > 0 ? nearestCachedPlaces : undefined };
 }
 
 export function isSearchable(text: string): boolean {

@@ -16,7 +16,7 @@ import { createQueryClient } from '../api/queryClient';
 import { StorageGate } from '../components/StorageGate';
 import type { KeyValueStorage } from '../services/storage';
 import { openOfflineQueue, type OfflineQueue, type QueueEntry } from '../storage/offlineQueue';
-import { persistPlaceCache } from '../storage/placeCache';
+import { buildPlaceCacheQuery, persistPlaceCache } from '../storage/placeCache';
 import { persistQueryCache, restoreQueryCache } from '../storage/queryCache';
 import { createAccountStore, type Store } from '../storage/store';
 import { createRequiredContext } from '../utils/requiredContext';
@@ -60,6 +60,8 @@ function startAccount({ store, queue, queryClient }: Account): () => void {
     () => queryClient.clear(),
   ];
   queue.start();
+  // The map then has its pins on its first render.
+  void queryClient.prefetchQuery(buildPlaceCacheQuery(store));
   return () => cleanups.forEach(cleanup => cleanup());
 }
 

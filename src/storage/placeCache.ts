@@ -1,5 +1,5 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { placeSummarySchema, type PlaceSummary } from '@traction/core/api/map';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import type { PlaceSummary } from '@traction/core/api/map';
 import { z } from 'zod';
 import { writeAfterQueryUpdates } from './queryCache';
 import { CACHE_KEY_PREFIX, type StorageFormat, type Store } from './store';
@@ -7,13 +7,16 @@ import { CACHE_KEY_PREFIX, type StorageFormat, type Store } from './store';
 // About 500 KB, and under Android's limit of 2 MB per value even with the longest names.
 export const MAX_CACHED_PLACE_COUNT = 1500;
 
-/** The query that holds the cache in memory. */
-export const PLACE_CACHE_QUERY_NAME = 'cachedPlaces';
+const PLACE_CACHE_QUERY_NAME = 'cachedPlaces';
 
 // Every pan updates the cache, and a write serializes all of it.
 const WRITE_DELAY_MS = 2000;
 const STORAGE_KEY = `${CACHE_KEY_PREFIX}places`;
-const FORMAT: StorageFormat<PlaceSummary[]> = { version: 1, schema: z.array(placeSummarySchema) };
+// Only this module writes the value, and checking each of its 25,000 fields would delay the map.
+const FORMAT: StorageFormat<PlaceSummary[]> = {
+  version: 1,
+  schema: z.custom<PlaceSummary[]>(Array.isArray),
+};
 
 export interface PlaceCacheUpdate {
   places: PlaceSummary[];
@@ -38,6 +41,17 @@ export async function readCachedPlaces(store: Store): Promise<PlaceSummary[]> {
 export function writeCachedPlaces(store: Store, places: PlaceSummary[]): Promise<void> {
   // A failed write only means that the places are fetched again.
   return store.write(STORAGE_KEY, FORMAT, places).catch(() => undefined);
+}
+
+/** The query that holds the cache in memory. */
+export function buildPlaceCacheQuery(store: Store) {
+  return queryOptions({
+    queryKey: [PLACE_CACHE_QUERY_NAME],
+    queryFn: () => readCachedPlaces(store),
+    staleTime: 'static',
+    structuralSharing: false,
+    meta: { persistence: 'none' },
+  });
 }
 
 /** Writes the place cache shortly after each change. Returns the function that stops it. */

@@ -63,11 +63,16 @@ export async function restoreQueryCache(store: Store, queryClient: QueryClient):
   for (const { queryKey, updatedAt, isPinned, data } of (await store.read(STORAGE_KEY, FORMAT)) ??
     []) {
     const meta = { persistence: isPinned ? 'pinned' : 'recent' };
-    const query = queryClient
+    queryClient
       .getQueryCache()
-      .build(queryClient, queryClient.defaultQueryOptions({ queryKey, meta }));
-    query.setData(data, { updatedAt, manual: true });
-    query.invalidate();
+      .build(queryClient, queryClient.defaultQueryOptions({ queryKey, meta }))
+      .setState({
+        data,
+        dataUpdatedAt: updatedAt,
+        dataUpdateCount: 1,
+        status: 'success',
+        isInvalidated: true,
+      });
   }
 }
 

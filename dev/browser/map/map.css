@@ -11,6 +11,10 @@
 .map canvas {
   outline: none;
 }
+/* MapLibre would give each marker a compositor layer. */
+.map .maplibregl-marker {
+  will-change: auto;
+}
 .map-marker {
   display: flex;
   cursor: pointer;

@@ -16,7 +16,7 @@ import { useTheme } from 'styled-components/native';
 import type { MapCamera, MapViewport, MapViewProps } from '../../../src/services/mapView';
 import { MAP_COLORS } from '../../../src/theme/mapColors';
 import { showBaseMap } from '../map/baseMap';
-import { MarkerPortal, toCoordinates } from '../map/MarkerPortal';
+import { LibreMarker, toCoordinates } from '../map/LibreMarker';
 import '../map/map.css';
 
 // MapLibre counts zoom in tiles of 512 pixels.
@@ -110,13 +110,13 @@ export function MapView({
     <div className="map" style={variables}>
       <div ref={container} />
       {map && userPosition && (
-        <MarkerPortal map={map} position={userPosition} anchor="center">
+        <LibreMarker map={map} position={userPosition} anchor="center">
           <div className="map-user-dot" />
-        </MarkerPortal>
+        </LibreMarker>
       )}
       {map &&
         markers.map(({ key, position, anchor, onDragEnd, label, content, onPress: onClick }) => (
-          <MarkerPortal
+          <LibreMarker
             key={key}
             map={map}
             position={position}
@@ -131,7 +131,7 @@ export function MapView({
             >
               {content}
             </div>
-          </MarkerPortal>
+          </LibreMarker>
         ))}
     </div>
   );

@@ -38,19 +38,15 @@ function invalidateAfterNotification(
 
 /** Refetches everything that events keep current, after a time without a connection. */
 export function invalidateLiveQueries(queryClient: QueryClient): void {
-  for (const route of [
+  const routes = [
     ...FOLLOW_ROUTES,
     ...INBOX_ROUTES,
     ...EVENT_ROUTES,
     ...RECORD_ROUTES,
     userRoutes.getMe,
-  ]) {
-    // A return to the foreground has usually started the same fetch already.
-    void queryClient.invalidateQueries(
-      { queryKey: buildQueryKey(route) },
-      { cancelRefetch: false },
-    );
-  }
+  ];
+  // A return to the foreground has usually started the same fetches already.
+  invalidateRoutes(queryClient, routes, { cancelRefetch: false });
 }
 
 /** Activity events carry their content, so they cause no request. */

@@ -1,7 +1,7 @@
 import type { PlaceFilters, PlaceSummary } from '@traction/core/api/map';
 import type { Coordinates } from '@traction/core/geo';
 import { countFilters } from '@traction/core/placeFilters';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestPlaces } from '../../api/map';
 import { space } from '../../theme';
@@ -14,10 +14,13 @@ import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { PlaceRow } from './PlaceRow';
 
+const COLLAPSED_ROW_COUNT = 2;
+
 interface Props {
   origin: Coordinates;
   filters: PlaceFilters;
   isViewportEmpty: boolean;
+  /** Keep its identity between renders: the map renders again at every pan. */
   onPlacePress(place: PlaceSummary): void;
   onAddPlace(): void;
   onClearFilters(): void;
@@ -77,13 +80,21 @@ export function NearestList({
     <List
       data={places}
       gap={space.x2}
-      initialNumToRender={4}
-      renderItem={({ item }) => <PlaceRow place={item} onPress={() => onPlacePress(item)} />}
+      initialNumToRender={COLLAPSED_ROW_COUNT}
+      windowSize={3}
+      renderItem={({ item }) => <NearestRow place={item} onPlacePress={onPlacePress} />}
       ListHeaderComponent={header ?? undefined}
       ListEmptyComponent={header ? undefined : <Skeleton heights={[70, 70, 70]} />}
     />
   );
 }
+
+const NearestRow = memo(function NearestRowContent({
+  place,
+  onPlacePress,
+}: Pick<Props, 'onPlacePress'> & { place: PlaceSummary }): ReactElement {
+  return <PlaceRow place={place} onPress={() => onPlacePress(place)} />;
+});
 
 interface NoticeProps {
   title: string;

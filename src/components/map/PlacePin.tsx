@@ -1,9 +1,10 @@
 import type { PlaceType } from '@traction/core/equipment';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme';
-import { PLACE_TYPE_ICONS } from '../icons/placeIcons';
+import { GYM_PATH } from '../icons/GymIcon';
+import { PULL_UP_PATH } from '../icons/PullUpIcon';
 
 export const PLACE_TYPE_COLORS: Record<PlaceType, ColorName> = { park: 'action', gym: 'data' };
 
@@ -15,46 +16,43 @@ const OUTLINES: Record<PlaceType, string> = {
   park: 'M22 46.5l-6.2-8.6a18 18 0 1 1 12.4 0Z',
   gym: 'M22 46.5 16 38a11 11 0 0 1-11-11V15A11 11 0 0 1 16 4h12a11 11 0 0 1 11 11v12a11 11 0 0 1-11 11Z',
 };
+const GLYPHS: Record<PlaceType, string> = { park: PULL_UP_PATH, gym: GYM_PATH };
+const GLYPH_SCALE = 22 / 24;
 
 interface Props {
   type: PlaceType;
   isPending?: boolean;
 }
 
-/** The marker of a place, for a `bottom` anchor. A pending place is hollow and dashed. */
+/**
+ * The marker of a place, for a `bottom` anchor. A pending place is hollow and dashed.
+ * It is a single `Svg` because a map mounts up to 150 pins at once.
+ */
 export const PlacePin = memo(function PlacePinContent({
   type,
   isPending = false,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const TypeIcon = PLACE_TYPE_ICONS[type];
-  const color = PLACE_TYPE_COLORS[type];
+  const color = colors[PLACE_TYPE_COLORS[type]];
   return (
-    <Frame>
-      <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-        <Path
-          d={OUTLINES[type]}
-          fill={isPending ? colors.card : colors[color]}
-          stroke={isPending ? colors[color] : colors.card}
-          strokeWidth={2}
-          strokeDasharray={isPending ? '5 4' : undefined}
-          strokeLinejoin="round"
-        />
-      </Svg>
-      <Glyph>
-        <TypeIcon size={22} color={isPending ? color : 'onAction'} />
-      </Glyph>
-    </Frame>
+    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
+      <Path
+        d={OUTLINES[type]}
+        fill={isPending ? colors.card : color}
+        stroke={isPending ? color : colors.card}
+        strokeWidth={2}
+        strokeDasharray={isPending ? '5 4' : undefined}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={GLYPHS[type]}
+        transform={[GLYPH_SCALE, 0, 0, GLYPH_SCALE, 11, 10]}
+        fill="none"
+        stroke={isPending ? color : colors.onAction}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 });
-
-const Frame = styled.View`
-  width: ${WIDTH}px;
-  height: ${HEIGHT}px;
-`;
-
-const Glyph = styled.View`
-  position: absolute;
-  top: 10px;
-  left: 11px;
-`;

@@ -79,7 +79,10 @@ function RestoredMap({ savedState }: { savedState: MapState }): ReactElement {
   const isViewportEmpty =
     content.isCurrent && ![...content.data.places, ...content.data.clusters].some(isInView);
 
-  const openPlace = (place: PlaceSummary) => navigation.navigate('Place', { placeId: place.id });
+  const openPlace = useCallback(
+    (place: PlaceSummary) => navigation.navigate('Place', { placeId: place.id }),
+    [navigation],
+  );
   const addPlace = requireAccount(() =>
     navigation.navigate('AddPlace', isAroundDevice ? undefined : { position: center }),
   );
