@@ -28,6 +28,11 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
     max: Math.ceil(DEFAULT_MAX_REQUESTS_PER_MINUTE * settings.rateLimitMultiplier),
     timeWindow: MINUTE_MS,
     cache: RATE_LIMIT_KEY_COUNT,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     // Mobile networks share addresses, so a signed-in athlete is counted by account.
     keyGenerator: request => request.viewer?.userId ?? normalizeIP(request.ip),
   });

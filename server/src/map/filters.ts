@@ -23,9 +23,8 @@ export const FILTER_PARAMETER_TYPES = {
   viewerId: 'uuid',
 };
 
-/** The first three arguments of the SQL functions that read the map. */
-export const FILTER_ARGUMENTS_SQL = `
-  to_facets(equipment, amenities, type, "isVerified", "hasPhotos", "minRating"), "minRating", "viewerId"`;
+export const FACETS_SQL =
+  'to_facets(equipment, amenities, type, "isVerified", "hasPhotos", "minRating")';
 
 export function assertCanFilter(viewer: Viewer, filters: PlaceFilters): void {
   if (hasProFilter(filters)) assertPro(viewer);

@@ -12,7 +12,7 @@ import { defineJsonQuery, type JsonText, type QueryDefinition } from '../databas
 import {
   assertCanFilter,
   buildFilterArguments,
-  FILTER_ARGUMENTS_SQL,
+  FACETS_SQL,
   FILTER_PARAMETER_TYPES,
   type FilterArguments,
 } from './filters';
@@ -23,7 +23,7 @@ export const NEAREST_QUERY: QueryDefinition<NearestArguments> = {
   name: 'selectNearestPlaces',
   parameterTypes: { ...FILTER_PARAMETER_TYPES, lat: 'float8', lon: 'float8' },
   sql: `get_nearest_places(
-    ${FILTER_ARGUMENTS_SQL}, lat, lon, ${NEAREST_PLACE_COUNT}, ${NEAREST_RADIUS_METERS}
+    ${FACETS_SQL}, "minRating", "viewerId", lat, lon, ${NEAREST_PLACE_COUNT}, ${NEAREST_RADIUS_METERS}
   )`,
 };
 

@@ -6,12 +6,8 @@ import type { Pool } from 'pg';
 import type { Viewer } from '../auth/caller';
 import type { JsonText } from '../database/batchedQuery';
 import { assertCanFilter, buildFilterArguments } from './filters';
-import { chooseClusterLevel, countCells, getRowRange, listColumns, MAX_STORED_LEVEL } from './grid';
-import {
-  selectOverviewContent,
-  selectStreetContent,
-  type StreetArguments,
-} from './viewportQueries';
+import { chooseClusterLevel, countCells, getCellRange, MAX_STORED_LEVEL } from './grid';
+import { selectMapContent, type ViewportArguments } from './viewportQuery';
 
 // Stored cells are counted whole. With fewer than this, most of their area is outside the box.
 const MIN_STORED_CELL_COUNT = 12;
@@ -27,24 +23,22 @@ export function chooseStoredLevel(bounds: BoundingBox, query: ViewportQuery): nu
   if (query.minRating && !MIN_RATING_OPTIONS.includes(query.minRating)) return null;
   let level = chooseClusterLevel(bounds, query.zoom);
   while (level <= MAX_STORED_LEVEL && countCells(bounds, level) < MIN_STORED_CELL_COUNT) level++;
-  const maxLevel = getMaxPinCount(query.zoom) > 0 ? MAX_STORED_LEVEL - 1 : MAX_STORED_LEVEL;
-  return level <= maxLevel ? level : null;
+  return level <= MAX_STORED_LEVEL ? level : null;
 }
 
-function getBounds({ bbox: [west, south, east, north] }: ViewportQuery): BoundingBox {
-  return normalizeBounds({ west, south, east, north });
-}
-
-export function buildStreetArguments(
+export function buildViewportArguments(
   viewerId: string | null,
   query: ViewportQuery,
-): StreetArguments {
-  const bounds = getBounds(query);
+): ViewportArguments {
+  const [west, south, east, north] = query.bbox;
+  const bounds = normalizeBounds({ west, south, east, north });
+  const storedLevel = chooseStoredLevel(bounds, query);
   return {
-    level: chooseClusterLevel(bounds, query.zoom),
+    level: storedLevel ?? chooseClusterLevel(bounds, query.zoom),
     maxPinCount: getMaxPinCount(query.zoom),
     ...bounds,
     ...buildFilterArguments(viewerId, query),
+    ...(storedLevel !== null && getCellRange(bounds, storedLevel)),
   };
 }
 
@@ -54,14 +48,5 @@ export function getViewport(
   query: ViewportQuery,
 ): Promise<JsonText<MapContent>> {
   assertCanFilter(viewer, query);
-  const bounds = getBounds(query);
-  const level = chooseStoredLevel(bounds, query);
-  if (level === null) return selectStreetContent(pool, buildStreetArguments(viewer.userId, query));
-  return selectOverviewContent(pool, {
-    level,
-    columns: listColumns(bounds, level),
-    ...getRowRange(bounds, level),
-    ...bounds,
-    ...buildFilterArguments(viewer.userId, query),
-  });
+  return selectMapContent(pool, buildViewportArguments(viewer.userId, query));
 }

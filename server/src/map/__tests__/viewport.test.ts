@@ -3,6 +3,8 @@ import { mapRoutes } from '@traction/core/api/map';
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { buildViewportArguments } from '../viewport';
+import { selectMapContent } from '../viewportQuery';
 
 const STREET_VIEW = { bbox: '2.34,48.85,2.36,48.87', zoom: 15 };
 const COUNTRY_VIEW = { bbox: '-5,41,10,52', zoom: 5 };
@@ -113,6 +115,36 @@ test('shows a lone pin beside a cluster when its cell has other places outside t
   await server.insertPlace({ name: 'Inside', lon: 2.3599 });
 
   expect(await listPinNames(STREET_VIEW)).toEqual(['Inside']);
+});
+
+test.each([
+  [40, { pinCount: 40, clusterCounts: [] }],
+  [41, { pinCount: 0, clusterCounts: [41] }],
+])('shows %d neighbors at city zoom as %j', async (placeCount, expected) => {
+  await sql`
+    insert into places (type, name, lat, lon, status)
+    select 'park', '', 48.86, 2.35, 'approved' from generate_series(1, ${placeCount}::integer)`.execute(
+    server.db,
+  );
+
+  const { places, clusters } = await getViewport({ bbox: '2.15,48.6,2.55,49.1', zoom: 10.5 });
+
+  expect({ pinCount: places.length, clusterCounts: clusters.map(({ count }) => count) }).toEqual(
+    expected,
+  );
+});
+
+test('shows a pending place only to its submitter within one batch', async () => {
+  await server.insertPlace({ status: 'pending', createdBy: athlete.id });
+  const query = mapRoutes.getViewport.query.parse(STREET_VIEW);
+
+  const replies = await Promise.all(
+    [athlete.id, proAthlete.id, null, athlete.id].map(viewerId =>
+      selectMapContent(server.context.pool, buildViewportArguments(viewerId, query)),
+    ),
+  );
+
+  expect(replies.map(json => JSON.parse(json).places.length)).toEqual([1, 0, 0, 1]);
 });
 
 test('counts each place of a crowded street view once, across the antimeridian', async () => {
