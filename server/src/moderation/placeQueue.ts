@@ -2,6 +2,8 @@ import type { Page, PageQuery } from '@traction/core/api/page';
 import type { PendingPlace, PlaceDecision } from '@traction/core/api/placeModeration';
 import { DUPLICATE_RADIUS_METERS } from '@traction/core/api/places';
 import type { Equipment } from '@traction/core/equipment';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
@@ -18,6 +20,8 @@ import { createNotFoundError, publishDecision, toOutcome } from './outcome';
 import { approvePhoto } from './photoQueue';
 import { selectQueuePage } from './queuePage';
 
+const MAX_CONCURRENT_DUPLICATE_QUERIES = 3;
+
 export function selectPendingPlaces(db: Database, moderator: Caller) {
   return db
     .selectFrom('places')
@@ -27,18 +31,26 @@ export function selectPendingPlaces(db: Database, moderator: Caller) {
 }
 
 /** A pending place has only the votes that its submitter ticked. */
-async function listSubmittedEquipment(db: Database, placeId: string): Promise<Equipment[]> {
-  const votes = await db
+function listSubmittedVotes(
+  db: Database,
+  placeIds: string[],
+): Promise<{ placeId: string; equipment: Equipment }[]> {
+  return db
     .selectFrom('equipmentVotes')
-    .select('equipment')
-    .where('placeId', '=', placeId)
+    .select(['placeId', 'equipment'])
+    .where('placeId', '=', sql<string>`any(${placeIds})`)
     .orderBy('equipment')
     .execute();
-  return votes.map(vote => vote.equipment);
 }
 
-function listSubmittedPhotos(db: Database, placeId: string): Promise<PhotoRow[]> {
-  return selectPhotos(db, 'pending').where('placeId', '=', placeId).orderBy('id').execute();
+function listSubmittedPhotos(
+  db: Database,
+  placeIds: string[],
+): Promise<(PhotoRow & { placeId: string })[]> {
+  return selectPhotos(db, 'pending')
+    .where('placeId', '=', sql<string>`any(${placeIds})`)
+    .orderBy('id')
+    .execute();
 }
 
 export async function listPendingPlaces(
@@ -48,18 +60,24 @@ export async function listPendingPlaces(
 ): Promise<Page<PendingPlace>> {
   const { db, settings } = context;
   const page = await selectQueuePage(context, selectPendingPlaces(db, moderator), pageQuery);
-  const items: PendingPlace[] = [];
-  for (const item of page.items) {
-    const { place } = item;
-    const photos = await listSubmittedPhotos(db, place.id);
-    items.push({
-      ...item,
-      equipment: await listSubmittedEquipment(db, place.id),
-      photos: photos.map(photo => toPhoto(settings, moderator, photo)),
-      duplicates: await findPlacesWithin(db, place, DUPLICATE_RADIUS_METERS, { type: place.type }),
-    });
-  }
-  return { items, nextCursor: page.nextCursor };
+  const placeIds = page.items.map(item => item.placeId);
+  const [votes, photos] = await Promise.all([
+    listSubmittedVotes(db, placeIds),
+    listSubmittedPhotos(db, placeIds),
+  ]);
+  const limitQueries = pLimit(MAX_CONCURRENT_DUPLICATE_QUERIES);
+  const items = page.items.map(async ({ place, ...item }) => ({
+    ...item,
+    place,
+    equipment: votes.filter(vote => vote.placeId === place.id).map(vote => vote.equipment),
+    photos: photos
+      .filter(photo => photo.placeId === place.id)
+      .map(photo => toPhoto(settings, moderator, photo)),
+    duplicates: await limitQueries(() =>
+      findPlacesWithin(db, place, DUPLICATE_RADIUS_METERS, { type: place.type }),
+    ),
+  }));
+  return { items: await Promise.all(items), nextCursor: page.nextCursor };
 }
 
 async function approvePlace(
@@ -68,11 +86,13 @@ async function approvePlace(
   place: PlaceRow,
   input: PlaceDecision,
 ): Promise<void> {
-  const confirmedItems = input.equipment ?? (await listSubmittedEquipment(transaction, place.id));
+  const confirmedItems =
+    input.equipment ??
+    (await listSubmittedVotes(transaction, [place.id])).map(vote => vote.equipment);
   for (const equipment of confirmedItems) {
     await upsertVote(transaction, { placeId: place.id, userId, equipment, present: true });
   }
-  for (const photo of await listSubmittedPhotos(transaction, place.id)) {
+  for (const photo of await listSubmittedPhotos(transaction, [place.id])) {
     if (input.rejectedPhotoIds.includes(photo.id)) await removePhoto(transaction, photo.id);
     else await approvePhoto(transaction, photo.id);
   }
@@ -85,7 +105,7 @@ async function rejectPlace(
   { mergeIntoId }: PlaceDecision,
 ): Promise<void> {
   if (mergeIntoId) return mergePlace(transaction, place, mergeIntoId);
-  for (const photo of await listSubmittedPhotos(transaction, place.id)) {
+  for (const photo of await listSubmittedPhotos(transaction, [place.id])) {
     await removePhoto(transaction, photo.id);
   }
 }
