@@ -38,19 +38,9 @@ const IS_AFTER_CURSOR =
   '(activities.created_at, activities.id) < (args."cursorTime", args."cursorId")';
 const NEWEST_FIRST = 'order by activities.created_at desc, activities.id desc';
 
-const HAS_VISIBLE_AUTHOR = `(
-  select ${buildVisibilityCondition(VIEWER_ID)} from users where users.id = activities.user_id
-)`;
-
-/** The newest rows of `source` after the cursor. The constant limit selects an index scan. */
-function buildNewestQuery(source: string, condition: string): string {
-  return `
-    select * from (
-      select * from ${source} as activities
-      where ${IS_AFTER_CURSOR} and ${condition}
-      ${NEWEST_FIRST} limit ${MAX_PAGE_SIZE + 1}
-    ) as activities
-    ${NEWEST_FIRST} limit ${ROW_LIMIT}`;
+/** `limit 1` keeps this an index lookup, even where the planner would scan a small table. */
+function joinAuthor(authorId: string): string {
+  return `cross join lateral (select * from users where id = ${authorId} limit 1) as users`;
 }
 
 function buildCardColumns(facts?: ViewerFacts): string {
@@ -61,34 +51,34 @@ function buildCardColumns(facts?: ViewerFacts): string {
     ) end as "myReactions"`;
 }
 
-/** Selects the cards of the activities whose ids `idQuery` selects. */
-function buildCardQuery(idQuery: string): string {
+/** The first page of `activityQuery`. The constant inner limit selects an index scan. */
+function limitToPage(activityQuery: string): string {
   return `
-    select ${buildCardColumns()} from activities join users on users.id = activities.user_id
-    where activities.id = any(array(select id from (${idQuery}) as page))
-    ${NEWEST_FIRST}`;
+    select * from (${activityQuery} ${NEWEST_FIRST} limit ${MAX_PAGE_SIZE + 1}) as page
+    limit ${ROW_LIMIT}`;
+}
+
+/** A page of the visible cards among the rows of `source`, which are named `activities`. */
+function buildCardQuery(source: string, condition: string, facts?: ViewerFacts): string {
+  return limitToPage(`
+    select ${buildCardColumns(facts)} from ${source} ${joinAuthor('activities.user_id')}
+    where ${condition} and ${buildVisibilityCondition(VIEWER_ID, facts)}`);
 }
 
 export const selectCommunityPage = defineRowsQuery<PageArguments, PageRow>({
   name: 'selectCommunityPage',
   parameterTypes: PAGE_PARAMETER_TYPES,
-  sql: buildCardQuery(
-    buildNewestQuery('activities', `activities.kind <> 'checkin' and ${HAS_VISIBLE_AUTHOR}`),
-  ),
+  sql: buildCardQuery('activities', `${IS_AFTER_CURSOR} and activities.kind <> 'checkin'`),
 });
 
 export const selectAthletePage = defineRowsQuery<PageArguments & { authorId: string }, PageRow>({
   name: 'selectAthletePage',
   parameterTypes: { ...PAGE_PARAMETER_TYPES, authorId: 'uuid' },
-  sql: buildCardQuery(
-    buildNewestQuery(
-      'activities',
-      `activities.user_id = args."authorId" and ${HAS_VISIBLE_AUTHOR}`,
-    ),
-  ),
+  sql: buildCardQuery('activities', `${IS_AFTER_CURSOR} and activities.user_id = args."authorId"`),
 });
 
-const IS_VISIBLE_TO_FOLLOWER = buildKindCondition(VIEWER_ID, { isFollower: true });
+const AS_FOLLOWER: ViewerFacts = { isFollower: true };
+const IS_VISIBLE_TO_FOLLOWER = buildKindCondition(VIEWER_ID, AS_FOLLOWER);
 const HAS_MANY_FOLLOWEES = `
   (select following_count from users where id = ${VIEWER_ID}) >= ${MIN_FOLLOWEES_FOR_TIMELINE_SCAN}`;
 
@@ -107,10 +97,10 @@ export const selectFolloweePage = defineRowsQuery<
     with samples as (
       select users.id, display_name, xp, avatar_media_id, pro_expires_at, whereabouts, sampled_at
       from follows
-      join users on users.id = follows.followee_id
+      ${joinAuthor('follows.followee_id')}
       cross join lateral (
         select activities.id as activity_id, activities.created_at as sampled_at from activities
-        where activities.user_id = users.id and ${IS_AFTER_CURSOR}
+        where activities.user_id = follows.followee_id and ${IS_AFTER_CURSOR}
           and ${IS_VISIBLE_TO_FOLLOWER}
         ${NEWEST_FIRST} limit ${SAMPLES_PER_FOLLOWEE}
       ) as newest
@@ -122,32 +112,34 @@ export const selectFolloweePage = defineRowsQuery<
       select case when count(*) = ${ROW_LIMIT} then min(sampled_at) else '-infinity' end as oldest_at
       from samples
     )
-    select ${buildCardColumns({ isFollower: true })}
+    select ${buildCardColumns(AS_FOLLOWER)}
     from (select distinct on (id) * from samples) as users
-    cross join lateral (${buildNewestQuery(
-      'activities',
-      `activities.user_id = users.id and activities.created_at >= (select oldest_at from page_bound)
-      and ${IS_VISIBLE_TO_FOLLOWER}`,
-    )}) as activities
+    cross join lateral (${limitToPage(`
+      select * from activities
+      where activities.user_id = users.id and ${IS_AFTER_CURSOR} and ${IS_VISIBLE_TO_FOLLOWER}
+        and activities.created_at >= (select oldest_at from page_bound)`)}
+    ) as activities
     ${NEWEST_FIRST} limit ${ROW_LIMIT}`,
 });
 
-const RECENT_ACTIVITIES = `(
-  select id, user_id, kind, created_at from activities
-  where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
-)`;
+// The scan reads only its index. The first `is true` makes the follows a hashed filter, which keeps
+// that order. The second finds each row again in the same index pages, not in the primary key.
+const RECENT_FOLLOWEE_ACTIVITIES = `(
+  select timeline.*, content.*
+  from (
+    select id, user_id, kind, created_at from activities
+    where ${IS_AFTER_CURSOR} ${NEWEST_FIRST} limit ${MAX_TIMELINE_SCAN_ROWS}
+  ) as timeline
+  cross join lateral (
+    select ref_id, place_id, details, fire_count, clap_count, strong_count from activities
+    where created_at = timeline.created_at and (id = timeline.id) is true limit 1
+  ) as content
+  where (timeline.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
+) as activities`;
 
 /** A bounded scan of everyone's timeline, which usually fills the page of a viewer with many followees. */
 export const selectTimelinePage = defineRowsQuery<PageArguments, PageRow>({
   name: 'selectTimelinePage',
   parameterTypes: PAGE_PARAMETER_TYPES,
-  sql: buildCardQuery(
-    // `is true` turns the join into a hashed filter, which keeps the scan in index order.
-    buildNewestQuery(
-      RECENT_ACTIVITIES,
-      `${HAS_MANY_FOLLOWEES}
-      and (activities.user_id in (select followee_id from follows where follower_id = ${VIEWER_ID})) is true
-      and ${HAS_VISIBLE_AUTHOR}`,
-    ),
-  ),
+  sql: buildCardQuery(RECENT_FOLLOWEE_ACTIVITIES, HAS_MANY_FOLLOWEES, AS_FOLLOWER),
 });

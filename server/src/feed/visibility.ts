@@ -32,8 +32,8 @@ export function buildKindCondition(viewerId: string, facts?: ViewerFacts): strin
 }
 
 /** SQL condition: the viewer may see the row `activities`. */
-export function buildVisibilityCondition(viewerId: string): string {
-  return `(${buildAuthorCondition(viewerId)} and ${buildKindCondition(viewerId)})`;
+export function buildVisibilityCondition(viewerId: string, facts?: ViewerFacts): string {
+  return `(${buildAuthorCondition(viewerId)} and ${buildKindCondition(viewerId, facts)})`;
 }
 
 /** SQL condition: the viewer may see the place of `activities`. A record's place is public. */
