@@ -13,7 +13,9 @@ export const decisionSchema = z.object({
 });
 export type Decision = z.output<typeof decisionSchema>;
 
-/** The number of undecided items in each queue. */
+export const MAX_QUEUE_COUNT = 1000;
+
+/** The number of undecided items in each queue. `MAX_QUEUE_COUNT` means that many or more. */
 export const moderationSummarySchema = z.object({
   records: z.int(),
   places: z.int(),
@@ -43,7 +45,7 @@ export const moderationRoutes = {
   getSummary: defineRoute({
     method: 'GET',
     path: '/moderation/summary',
-    summary: 'Count the undecided items in each queue',
+    summary: `Count the undecided items in each queue, up to ${MAX_QUEUE_COUNT}`,
     access: 'moderator',
     response: moderationSummarySchema,
   }),

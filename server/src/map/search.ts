@@ -36,7 +36,7 @@ function toTown({ subdivision, ...town }: TownRow, locale: Locale): Town {
   return { ...town, region: subdivision ? `${countryName} (${subdivision})` : countryName };
 }
 
-/** The matching and ranking rules are the functions of 0004_search.sql. */
+/** The matching and ranking rules are the functions of 0004_search.sql and 0016_search.sql. */
 export async function searchMap(
   pool: Pool,
   viewer: Viewer,

@@ -20,7 +20,7 @@ const TARGET_SUMMARY = sql<TargetSummary>`(
 )`;
 
 /** The oldest open report of each target, except those that `moderator` filed or is the subject of. */
-function selectQueue(db: Database, moderator: Caller) {
+export function selectContentQueue(db: Database, moderator: Caller) {
   const oldestReports = db
     .selectFrom('contentReports')
     .selectAll()
@@ -35,20 +35,13 @@ function selectQueue(db: Database, moderator: Caller) {
   return db.selectFrom(oldestReports.as('queue'));
 }
 
-export async function countReportedTargets(db: Database, moderator: Caller): Promise<number> {
-  const { targetCount } = await selectQueue(db, moderator)
-    .select(db.fn.countAll<number>().as('targetCount'))
-    .executeTakeFirstOrThrow();
-  return targetCount;
-}
-
 export async function listContentReports(
   { db, settings }: Context,
   moderator: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ContentReport>> {
   const cursorKey = decodeCursor(timeCursorSchema, cursor);
-  let query = selectQueue(db, moderator)
+  let query = selectContentQueue(db, moderator)
     .crossJoinLateral(TARGET_SUMMARY.as('summary'))
     .leftJoin('users', 'users.id', 'queue.authorId')
     .selectAll(['queue', 'summary'])

@@ -4,7 +4,7 @@ export const profile = {
   memberSince: 'Since {{date}}',
   share: 'Share my profile',
   moderation: 'Moderation',
-  waiting: '{{count, number}} waiting',
+  waiting: '{{amount}} waiting',
   favorites: 'Favourite places',
   submissions: 'My contributions',
   badges: {

@@ -7,7 +7,7 @@ export const profile: Translation<typeof english> = {
   memberSince: 'Depuis {{date}}',
   share: 'Partager mon profil',
   moderation: 'Modération',
-  waiting: '{{count, number}} en attente',
+  waiting: '{{amount}} en attente',
   favorites: 'Spots favoris',
   submissions: 'Mes contributions',
   badges: {

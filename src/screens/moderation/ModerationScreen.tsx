@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { HistoryIcon } from '../../components/icons/HistoryIcon';
 import { ShieldIcon } from '../../components/icons/ShieldIcon';
 import { CorrectionQueue } from '../../components/moderation/CorrectionQueue';
+import { formatQueueCount } from '../../components/moderation/formatQueueCount';
 import { PhotoQueue } from '../../components/moderation/PhotoQueue';
 import { PlaceQueue } from '../../components/moderation/PlaceQueue';
 import { ReportQueue } from '../../components/moderation/ReportQueue';
@@ -76,7 +77,10 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
             <Pill
               key={queue}
               role="radio"
-              label={[t(`moderation.queues.${queue}`), summary?.[queue]]
+              label={[
+                t(`moderation.queues.${queue}`),
+                summary?.[queue] && formatQueueCount(summary[queue]),
+              ]
                 .filter(Boolean)
                 .join(' · ')}
               isSelected={queue === activeQueue}

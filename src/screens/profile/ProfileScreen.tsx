@@ -10,6 +10,7 @@ import { SettingsIcon } from '../../components/icons/SettingsIcon';
 import { ShareIcon } from '../../components/icons/ShareIcon';
 import { ShieldIcon } from '../../components/icons/ShieldIcon';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { formatQueueCount } from '../../components/moderation/formatQueueCount';
 import { BadgeCollection } from '../../components/profile/BadgeCollection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { ScrollScreen } from '../../components/Screen';
@@ -53,7 +54,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
             icon={ShieldIcon}
             color="notice"
             title={t('profile.moderation')}
-            subtitle={t('profile.waiting', { count: moderationCount })}
+            subtitle={t('profile.waiting', { amount: formatQueueCount(moderationCount) })}
             onPress={() => navigation.navigate('Moderation')}
           />
         )}

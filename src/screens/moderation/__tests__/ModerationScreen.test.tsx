@@ -1,5 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { moderationRefusals } from '@traction/core/api/moderation';
+import {
+  MAX_QUEUE_COUNT,
+  moderationRefusals,
+  moderationRoutes,
+} from '@traction/core/api/moderation';
 import { placeModerationRoutes as routes } from '@traction/core/api/placeModeration';
 import { RefusalError } from '@traction/core/refusal';
 import { differenceInCalendarDays } from 'date-fns';
@@ -101,4 +105,16 @@ test('presets a notice of 30 days', async () => {
 
 test('presets no notice for a report of kind "other"', async () => {
   expect((await approveReport('other')).notice).toBeUndefined();
+});
+
+test.each([
+  [MAX_QUEUE_COUNT - 1, 'Places · 999'],
+  [MAX_QUEUE_COUNT, 'Places · 999+'],
+])('labels a queue count of %d as "%s"', async (places, name) => {
+  const summary = { places, records: 0, corrections: 0, photos: 0, reports: 0, contentReports: 0 };
+  device.api.on(moderationRoutes.getSummary, () => summary);
+
+  await device.renderScreen('Moderation', { user: buildUser({ role: 'moderator' }) });
+
+  expect(await screen.findByRole('radio', { name })).toBeTruthy();
 });
