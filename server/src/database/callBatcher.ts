@@ -1,8 +1,8 @@
 import { isUnavailableError } from './errors';
 
-export const MAX_BATCH_SIZE = 8;
+export const MAX_BATCH_SIZE = 6;
 // Further calls wait and form larger batches. This also leaves connections for other queries.
-export const MAX_RUNNING_BATCHES = 4;
+export const MAX_RUNNING_BATCHES = 3;
 
 export type CallBatcher<Input, Output> = (input: Input) => Promise<Output>;
 
