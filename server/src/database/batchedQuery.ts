@@ -46,11 +46,27 @@ export function defineJsonQuery<Args, Value>(
   return (pool, args) => (batchers.get(pool) ?? addBatcher(pool))(args);
 }
 
-/** `defineJsonQuery` for a select statement. A time has the form `2027-01-08T11:32:11.5+00:00`. */
+/**
+ * `defineJsonQuery` for a select statement. Rows travel as arrays of `columnNames`, which both sides
+ * handle faster than objects. A time has the form `2027-01-08T11:32:11.5+00:00`.
+ */
 export function defineRowsQuery<Args, Row>(
-  definition: QueryDefinition<Args>,
+  definition: QueryDefinition<Args> & { columnNames: readonly (keyof Row & string)[] },
 ): BatchedQuery<Args, Row[]> {
-  const sql = `array_to_json(array(select result from (${definition.sql}) as result))::text`;
-  const selectJson = defineJsonQuery<Args, Row[]>({ ...definition, sql });
-  return async (pool, args) => JSON.parse(await selectJson(pool, args));
+  const { columnNames } = definition;
+  const selectJson = defineJsonQuery<Args, unknown[][]>({
+    ...definition,
+    sql: `array_to_json(array(
+      select json_build_array(${columnNames.map(name => `"${name}"`).join()})
+      from (${definition.sql}) as result
+    ))::text`,
+  });
+
+  function toRow(values: unknown[]): Row {
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => (row[name] = values[index]));
+    return row as Row;
+  }
+
+  return async (pool, args) => (JSON.parse(await selectJson(pool, args)) as unknown[][]).map(toRow);
 }

@@ -1,6 +1,7 @@
 import type { ReactionType } from '@traction/core/api/feed';
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
 import { defineRowsQuery } from '../database/batchedQuery';
+import { ATHLETE_ROW_KEYS } from '../users/athlete';
 import { buildActivityColumns, type ActivityRow } from './activityRow';
 import {
   buildAuthorCondition,
@@ -20,6 +21,20 @@ export interface PageArguments {
 export interface PageRow extends ActivityRow {
   myReactions: ReactionType[] | null;
 }
+
+const PAGE_ROW_KEYS = [
+  ...ATHLETE_ROW_KEYS,
+  'id',
+  'kind',
+  'refId',
+  'createdAt',
+  'details',
+  'fireCount',
+  'clapCount',
+  'strongCount',
+  'place',
+  'myReactions',
+] as const;
 
 const MIN_FOLLOWEES_FOR_TIMELINE_SCAN = 300;
 const MAX_TIMELINE_SCAN_ROWS = 12_000;
@@ -67,12 +82,14 @@ function buildCardQuery(source: string, condition: string, facts?: ViewerFacts):
 
 export const selectCommunityPage = defineRowsQuery<PageArguments, PageRow>({
   name: 'selectCommunityPage',
+  columnNames: PAGE_ROW_KEYS,
   parameterTypes: PAGE_PARAMETER_TYPES,
   sql: buildCardQuery('activities', `${IS_AFTER_CURSOR} and activities.kind <> 'checkin'`),
 });
 
 export const selectAthletePage = defineRowsQuery<PageArguments & { authorId: string }, PageRow>({
   name: 'selectAthletePage',
+  columnNames: PAGE_ROW_KEYS,
   parameterTypes: { ...PAGE_PARAMETER_TYPES, authorId: 'uuid' },
   sql: buildCardQuery('activities', `${IS_AFTER_CURSOR} and activities.user_id = args."authorId"`),
 });
@@ -92,6 +109,7 @@ export const selectFolloweePage = defineRowsQuery<
   PageRow
 >({
   name: 'selectFolloweePage',
+  columnNames: PAGE_ROW_KEYS,
   parameterTypes: { ...PAGE_PARAMETER_TYPES, allowsManyFollowees: 'boolean' },
   sql: `
     with samples as (
@@ -140,6 +158,7 @@ const RECENT_FOLLOWEE_ACTIVITIES = `(
 /** A bounded scan of everyone's timeline, which usually fills the page of a viewer with many followees. */
 export const selectTimelinePage = defineRowsQuery<PageArguments, PageRow>({
   name: 'selectTimelinePage',
+  columnNames: PAGE_ROW_KEYS,
   parameterTypes: PAGE_PARAMETER_TYPES,
   sql: buildCardQuery(RECENT_FOLLOWEE_ACTIVITIES, HAS_MANY_FOLLOWEES, AS_FOLLOWER),
 });

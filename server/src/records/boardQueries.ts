@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
 import { defineRowsQuery } from '../database/batchedQuery';
-import type { AthleteRow } from '../users/athlete';
+import { ATHLETE_ROW_KEYS, type AthleteRow } from '../users/athlete';
 
 export interface BoardArguments {
   viewerId: string;
@@ -20,6 +20,16 @@ export interface BoardRow extends AthleteRow {
   achievedAt: string;
   recordId: string;
 }
+
+const BOARD_ROW_KEYS = [
+  ...ATHLETE_ROW_KEYS,
+  'isOwnEntry',
+  'isHidden',
+  'rank',
+  'score',
+  'achievedAt',
+  'recordId',
+] as const;
 
 const BOARD_PARAMETER_TYPES = {
   viewerId: 'uuid',
@@ -69,6 +79,7 @@ const PAGE_SORT_KEY = 'negated_score, achieved_at, record_id';
 export const selectGlobalBoard = defineRowsQuery<BoardArguments & { cursorRank: number }, BoardRow>(
   {
     name: 'selectGlobalBoard',
+    columnNames: BOARD_ROW_KEYS,
     parameterTypes: { ...BOARD_PARAMETER_TYPES, cursorRank: 'integer' },
     sql: joinAthletes(`
     (
@@ -103,6 +114,7 @@ export const selectGlobalBoard = defineRowsQuery<BoardArguments & { cursorRank: 
 
 export const selectFriendsBoard = defineRowsQuery<BoardArguments, BoardRow>({
   name: 'selectFriendsBoard',
+  columnNames: BOARD_ROW_KEYS,
   parameterTypes: BOARD_PARAMETER_TYPES,
   sql: joinAthletes(
     rankEntries(`
@@ -114,6 +126,7 @@ export const selectFriendsBoard = defineRowsQuery<BoardArguments, BoardRow>({
 
 export const selectPlaceBoard = defineRowsQuery<BoardArguments & { placeId: string }, BoardRow>({
   name: 'selectPlaceBoard',
+  columnNames: BOARD_ROW_KEYS,
   parameterTypes: { ...BOARD_PARAMETER_TYPES, placeId: 'uuid' },
   sql: joinAthletes(
     rankEntries(`
@@ -129,6 +142,7 @@ export const selectPlaceLeaders = defineRowsQuery<
   BoardRow & { skillId: string; athleteCount: number }
 >({
   name: 'selectPlaceLeaders',
+  columnNames: [...BOARD_ROW_KEYS, 'skillId', 'athleteCount'],
   parameterTypes: { viewerId: 'uuid', placeId: 'uuid' },
   sql: `select leader.*, skills.skill_id as "skillId", skills.athlete_count as "athleteCount"
   from (

@@ -22,6 +22,14 @@ export interface AthleteRow {
   xp: number;
 }
 
+export const ATHLETE_ROW_KEYS = [
+  'athleteId',
+  'displayName',
+  'avatarMediaId',
+  'proExpiresAt',
+  'xp',
+] as const;
+
 export function toAthlete(settings: Settings, row: AthleteRow): Athlete {
   return {
     id: row.athleteId,

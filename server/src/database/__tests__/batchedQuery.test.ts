@@ -12,6 +12,7 @@ const selectQuotient = defineJsonQuery({
 
 const selectCountdown = defineRowsQuery({
   name: 'selectCountdown',
+  columnNames: ['value'],
   parameterTypes: { start: 'integer' },
   sql: 'select value from generate_series(1, args.start) as value order by value desc',
 });
