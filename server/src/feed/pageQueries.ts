@@ -1,7 +1,7 @@
 import type { ReactionType } from '@traction/core/api/feed';
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
 import { defineRowsQuery } from '../database/batchedQuery';
-import { ATHLETE_ROW_KEYS } from '../users/athlete';
+import { ATHLETE_ROW_KEYS, buildUserJoin } from '../users/athlete';
 import { buildActivityColumns, type ActivityRow } from './activityRow';
 import {
   buildAuthorCondition,
@@ -53,11 +53,6 @@ const IS_AFTER_CURSOR =
   '(activities.created_at, activities.id) < (args."cursorTime", args."cursorId")';
 const NEWEST_FIRST = 'order by activities.created_at desc, activities.id desc';
 
-/** `limit 1` keeps this an index lookup, even where the planner would scan a small table. */
-function joinAuthor(authorId: string): string {
-  return `cross join lateral (select * from users where id = ${authorId} limit 1) as users`;
-}
-
 function buildCardColumns(facts?: ViewerFacts): string {
   return `${buildActivityColumns(buildPlaceCondition(VIEWER_ID, facts))},
     case when activities.fire_count + activities.clap_count + activities.strong_count > 0 then array(
@@ -76,7 +71,7 @@ function limitToPage(activityQuery: string): string {
 /** A page of the visible cards among the rows of `source`, which are named `activities`. */
 function buildCardQuery(source: string, condition: string, facts?: ViewerFacts): string {
   return limitToPage(`
-    select ${buildCardColumns(facts)} from ${source} ${joinAuthor('activities.user_id')}
+    select ${buildCardColumns(facts)} from ${source} ${buildUserJoin('activities.user_id')}
     where ${condition} and ${buildVisibilityCondition(VIEWER_ID, facts)}`);
 }
 
@@ -115,7 +110,7 @@ export const selectFolloweePage = defineRowsQuery<
     with samples as (
       select users.id, display_name, xp, avatar_media_id, pro_expires_at, whereabouts, sampled_at
       from follows
-      ${joinAuthor('follows.followee_id')}
+      ${buildUserJoin('follows.followee_id')}
       cross join lateral (
         select activities.id as activity_id, activities.created_at as sampled_at from activities
         where activities.user_id = follows.followee_id and ${IS_AFTER_CURSOR}

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@traction/core/api/page';
 import { defineRowsQuery } from '../database/batchedQuery';
-import { ATHLETE_ROW_KEYS, type AthleteRow } from '../users/athlete';
+import { ATHLETE_ROW_KEYS, buildUserJoin, type AthleteRow } from '../users/athlete';
 
 export interface BoardArguments {
   viewerId: string;
@@ -45,8 +45,6 @@ const SORT_KEY = '-score, achieved_at, record_id';
 const IS_AFTER_KEY = `(${SORT_KEY}) > (-args."cursorScore", args."cursorTime", args."cursorRecordId")`;
 const ENTRY_COLUMNS = 'user_id, score, achieved_at, record_id';
 
-// "limit 1" keeps the join an index lookup per row, even where the planner would scan a small
-// users table.
 function joinAthletes(entriesSql: string): string {
   return `
     select entry.is_own as "isOwnEntry", entry.rank, entry.score, entry.record_id as "recordId",
@@ -56,7 +54,7 @@ function joinAthletes(entriesSql: string): string {
       users.suspension_reason is not null
         or entry.user_id in (select user_id from hidden_users where viewer_id = ${VIEWER_ID}) as "isHidden"
     from (${entriesSql}) as entry (is_own, rank)
-    cross join lateral (select * from users where id = entry.user_id limit 1) as users
+    ${buildUserJoin('entry.user_id')}
     order by entry.rank`;
 }
 

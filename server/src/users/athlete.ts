@@ -41,6 +41,11 @@ export function toAthlete(settings: Settings, row: AthleteRow): Athlete {
   };
 }
 
+/** SQL join to `users`. `limit 1` keeps it an index lookup where the planner would scan a small table. */
+export function buildUserJoin(userIdColumn: string): string {
+  return `cross join lateral (select * from users where id = ${userIdColumn} limit 1) as users`;
+}
+
 /** SQL condition: no block exists, in either direction, between `viewerId` and `userIdColumn`. */
 export function isNotBlocked(viewerId: string | null, userIdColumn: string): RawBuilder<boolean> {
   return sql<boolean>`not exists (
